@@ -1,0 +1,7 @@
+import type { AuthTokens } from '../../domain/schemas/account';
+
+export interface SecureTokenStore {
+  getTokens(): Promise<AuthTokens | null>;
+  setTokens(tokens: AuthTokens): Promise<void>;
+  clearTokens(): Promise<void>;
+}

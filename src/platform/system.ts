@@ -1,0 +1,21 @@
+export type Unsubscribe = () => void;
+
+export interface NetworkMonitor {
+  /** Reports that the connection changed. It triggers a retry and never decides the online state. */
+  onChange(listener: () => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  isInForeground(): boolean;
+  onForegroundChange(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Calls `listener` before the platform's own handler, which can end the process. */
+  onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
+}
+
+export interface SystemUi {
+  hideSplashScreen(): void;
+  openAppSettings(): void;
+  setKeepAwake(isEnabled: boolean): void;
+  /** Replaces the Android back button's default action until unsubscribed. */
+  onBackPress(listener: () => void): Unsubscribe;
+}
