@@ -1,0 +1,4 @@
+/** Returns the URL of the public ticket page. */
+export function getTicketUrl(publicUrl: string, ticketCode: string): string {
+  return `${publicUrl}/tickets/${ticketCode}`;
+}
