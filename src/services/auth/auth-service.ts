@@ -1,0 +1,98 @@
+import { EventEmitter } from 'eventemitter3';
+import type {
+  AcceptInviteRequest,
+  AuthTokens,
+  LoginRequest,
+  LoginResponse,
+} from '../../../domain/schemas/account';
+import { createHttpClient } from '../api/http-client';
+import {
+  createAccountServices,
+  type Account,
+  type AccountDependencies,
+  type AccountServices,
+} from './account-services';
+
+export type SignOutReason = 'requested' | 'expired';
+
+interface AuthEvents {
+  signedIn: [services: AccountServices];
+  signedOut: [reason: SignOutReason];
+}
+
+/** Signs a user in and out, and owns that user's services. */
+export class AuthService extends EventEmitter<AuthEvents> {
+  private accountServices: AccountServices | null = null;
+
+  constructor(private readonly dependencies: AccountDependencies) {
+    super();
+  }
+
+  getAccountServices(): AccountServices | null {
+    return this.accountServices;
+  }
+
+  signIn(serverUrl: string, request: LoginRequest): Promise<void> {
+    return this.requestLogin(serverUrl, '/auth/login', request);
+  }
+
+  acceptInvite(serverUrl: string, request: AcceptInviteRequest): Promise<void> {
+    return this.requestLogin(serverUrl, '/auth/accept-invite', request);
+  }
+
+  /** Restores the stored account without the network, or completes an interrupted sign-out. */
+  async restoreAccount(account: Account | null): Promise<void> {
+    const tokens = await this.dependencies.tokenStore.getTokens();
+    if (account && tokens) {
+      this.startAccount(account, tokens);
+    } else {
+      await this.clearAccount(account ? 'expired' : 'requested');
+    }
+  }
+
+  /** Deletes the caches and the tokens. Unsent records stay in the user's queue. */
+  signOut(): Promise<void> {
+    // Sign-out must work offline. An unrevoked refresh token expires by itself.
+    this.accountServices?.accountApi.revokeLogin().catch(() => {});
+    return this.clearAccount('requested');
+  }
+
+  private async requestLogin(serverUrl: string, path: string, body: object) {
+    const { httpAdapter, tokenStore } = this.dependencies;
+    const client = createHttpClient(httpAdapter, serverUrl);
+    const { data } = await client.post<LoginResponse>(path, body);
+    const { accessToken, refreshToken, user } = data;
+    await tokenStore.setTokens({ accessToken, refreshToken });
+    this.startAccount({ serverUrl, user }, { accessToken, refreshToken });
+  }
+
+  private startAccount(account: Account, tokens: AuthTokens): void {
+    const services = createAccountServices(
+      this.dependencies,
+      account,
+      tokens,
+      () => {
+        // A late response to an earlier login must not end the current one.
+        if (this.accountServices === services) {
+          this.clearAccount('expired');
+        }
+      },
+    );
+    this.accountServices = services;
+    this.emit('signedIn', services);
+    services.syncEngine.syncNow();
+  }
+
+  private async clearAccount(reason: SignOutReason): Promise<void> {
+    const { caches, tokenStore } = this.dependencies;
+    const services = this.accountServices;
+    this.accountServices = null;
+    services?.syncEngine.stopSync();
+    this.emit('signedOut', reason);
+    for (const eventId of caches.getCachedEventIds()) {
+      caches.deleteCache(eventId);
+      services?.queue.removeAcknowledgedEntries(eventId);
+    }
+    await tokenStore.clearTokens();
+  }
+}

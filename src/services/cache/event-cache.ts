@@ -1,0 +1,127 @@
+import { EventEmitter } from 'eventemitter3';
+import type { TicketRecord } from '../../../domain/schemas/attendee';
+import type { EventDetails } from '../../../domain/schemas/event';
+import type { DeviceStorage, KeyValueStore } from '../../platform/storage';
+import { readJson } from '../storage/read-json';
+
+/**
+ * Tickets are spread over one store per first hex digit of codeHash, which
+ * bounds the time that MMKV takes to rewrite a full file.
+ */
+export const SHARD_NAMES = [...'0123456789abcdef'];
+
+/** A damaged store opens empty, so a shard without this key has lost its tickets. */
+const SHARD_MARKER_KEY = 'intact';
+
+export interface CacheMetadata {
+  event: EventDetails | null;
+  /** Null until the first snapshot page is stored. */
+  cursor: string | null;
+  isComplete: boolean;
+  downloadedTicketCount: number;
+  totalTicketCount: number;
+  /** The serverTime of the last stored page. */
+  syncedAt: string | null;
+}
+
+const EMPTY_METADATA: CacheMetadata = {
+  event: null,
+  cursor: null,
+  isComplete: false,
+  downloadedTicketCount: 0,
+  totalTicketCount: 0,
+  syncedAt: null,
+};
+
+interface CacheEvents {
+  ticketsChanged: [tickets: TicketRecord[], deletedCodeHashes: string[]];
+  metadataChanged: [];
+  cleared: [];
+  /** The content was discarded, and any download in progress must restart. */
+  invalidated: [];
+}
+
+/** The server's copy of one event, stored under one key per ticket. */
+export class EventCache extends EventEmitter<CacheEvents> {
+  private readonly openShards = new Map<string, KeyValueStore>();
+  private metadata: CacheMetadata;
+
+  constructor(
+    readonly eventId: string,
+    private readonly storage: DeviceStorage,
+    private readonly metadataStore: KeyValueStore,
+  ) {
+    super();
+    this.metadata = readJson(metadataStore, eventId) ?? EMPTY_METADATA;
+  }
+
+  getMetadata(): CacheMetadata {
+    return this.metadata;
+  }
+
+  setMetadata(metadata: CacheMetadata): void {
+    this.metadataStore.setString(this.eventId, JSON.stringify(metadata));
+    this.metadata = metadata;
+    this.emit('metadataChanged');
+  }
+
+  getTicket(codeHash: string): TicketRecord | undefined {
+    const ticket = readJson<TicketRecord>(this.getShard(codeHash[0]), codeHash);
+    if (ticket !== undefined && ticket?.codeHash !== codeHash) {
+      this.invalidateContent();
+      return undefined;
+    }
+    return ticket;
+  }
+
+  setTickets(tickets: TicketRecord[]): void {
+    for (const ticket of tickets) {
+      const { codeHash } = ticket;
+      this.getShard(codeHash[0]).setString(codeHash, JSON.stringify(ticket));
+    }
+    this.emit('ticketsChanged', tickets, []);
+  }
+
+  removeTickets(codeHashes: string[]): void {
+    for (const codeHash of codeHashes) {
+      this.getShard(codeHash[0]).removeKey(codeHash);
+    }
+    this.emit('ticketsChanged', [], codeHashes);
+  }
+
+  getCodeHashes(shardName: string): string[] {
+    return this.getShard(shardName)
+      .getAllKeys()
+      .filter(key => key !== SHARD_MARKER_KEY);
+  }
+
+  /** Clears the cursor first, so an interrupted call is repeated by the next download. */
+  clearContent(): void {
+    this.setMetadata(EMPTY_METADATA);
+    for (const shardName of SHARD_NAMES) {
+      const shard = this.getShard(shardName);
+      shard.clearAll();
+      shard.setString(SHARD_MARKER_KEY, 'true');
+    }
+    this.emit('cleared');
+  }
+
+  invalidateContent(): void {
+    this.clearContent();
+    this.emit('invalidated');
+  }
+
+  private getShard(shardName: string): KeyValueStore {
+    let shard = this.openShards.get(shardName);
+    if (!shard) {
+      shard = this.storage.openEncryptedStore(
+        `tickets-${this.eventId}-${shardName}`,
+      );
+      this.openShards.set(shardName, shard);
+      if (this.metadata.cursor && !shard.getString(SHARD_MARKER_KEY)) {
+        this.invalidateContent();
+      }
+    }
+    return shard;
+  }
+}
