@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { MAX_BATCH_SIZE } from '../limits';
-import { idSchema, timestampSchema } from './common';
+import { createListSchema, idSchema, timestampSchema } from './common';
+
+const BATCH_LIMITS = { minLength: 1, maxLength: MAX_BATCH_SIZE };
 
 export const checkInSchema = z.object({
   id: idSchema,
@@ -13,16 +15,16 @@ export const checkInSchema = z.object({
 });
 
 export const checkInBatchSchema = z.object({
-  checkIns: z.array(checkInSchema).min(1).max(MAX_BATCH_SIZE),
+  checkIns: createListSchema(checkInSchema, BATCH_LIMITS),
 });
 
 export const bulkActionSchema = checkInSchema
   .pick({ sessionId: true, action: true, deviceId: true, at: true })
   .extend({
-    items: z
-      .array(checkInSchema.pick({ id: true, ticketId: true }))
-      .min(1)
-      .max(MAX_BATCH_SIZE),
+    items: createListSchema(
+      checkInSchema.pick({ id: true, ticketId: true }),
+      BATCH_LIMITS,
+    ),
   });
 
 /** A check-in or check-out as a phone reports it. */

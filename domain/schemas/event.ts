@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Role } from '../permissions';
 import {
   amountMinorSchema,
+  createListSchema,
   idSchema,
   nameSchema,
   timestampSchema,
@@ -22,6 +23,11 @@ export const timeRangeCheck = z.refine<TimeRange>(
   { path: ['endsAt'], error: 'endsAt must be later than startsAt' },
 );
 
+const uniqueIdCheck = z.refine<{ id: string }[]>(
+  items => new Set(items.map(({ id }) => id)).size === items.length,
+  { error: 'Every item must have a different id' },
+);
+
 export const ticketTypeSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -38,7 +44,9 @@ const sessionFieldsSchema = z.object({
   name: nameSchema,
   startsAt: timestampSchema,
   endsAt: timestampSchema,
-  ticketTypeIds: z.array(idSchema).max(MAX_TICKET_TYPE_COUNT),
+  ticketTypeIds: createListSchema(idSchema, {
+    maxLength: MAX_TICKET_TYPE_COUNT,
+  }),
 });
 
 export const sessionSchema = sessionFieldsSchema
@@ -62,11 +70,14 @@ export const createEventSchema = eventFieldsSchema
   .extend({
     id: idSchema,
     orgId: idSchema,
-    ticketTypes: z
-      .array(ticketTypeSchema)
-      .max(MAX_TICKET_TYPE_COUNT)
+    ticketTypes: createListSchema(ticketTypeSchema, {
+      maxLength: MAX_TICKET_TYPE_COUNT,
+    })
+      .check(uniqueIdCheck)
       .optional(),
-    sessions: z.array(sessionSchema).max(MAX_SESSION_COUNT).optional(),
+    sessions: createListSchema(sessionSchema, { maxLength: MAX_SESSION_COUNT })
+      .check(uniqueIdCheck)
+      .optional(),
   })
   .check(timeRangeCheck);
 

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import type { Role } from '../permissions';
 import { accountEmailSchema } from './account';
-import { idSchema } from './common';
+import { createListSchema, idSchema } from './common';
+
+const idListSchema = createListSchema(idSchema, { maxLength: 1000 });
 
 export const assignmentSchema = z
   .object({
     role: z.enum(['supervisor', 'volunteer']),
-    eventIds: z.array(idSchema).max(1000),
-    sessionIds: z.array(idSchema).max(1000).nullish(),
+    eventIds: idListSchema,
+    sessionIds: idListSchema.nullish(),
     allEvents: z.boolean().optional(),
   })
   .refine(

@@ -14,13 +14,13 @@ function listMigrationFiles(): string[] {
 }
 
 /** Returns the number of applied migrations. Throws if a newer server wrote `database`. */
-export function readSchemaVersion(database: Database): number {
+function readSchemaVersion(database: Database): number {
   const version = Number(database.pragma('user_version', { simple: true }));
   const supportedVersion = listMigrationFiles().length;
   if (version > supportedVersion) {
     throw new OperatorError(
-      `Database ${database.name} has schema version ${version}, which is newer than ` +
-        `this server's version ${supportedVersion}. Upgrade the server or restore an older backup.`,
+      `Its schema version ${version} is newer than this server's version ${supportedVersion}. ` +
+        'Upgrade the server or restore an older backup.',
     );
   }
   return version;

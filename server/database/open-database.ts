@@ -1,21 +1,23 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite, { type Database } from 'better-sqlite3';
+import { wrapError } from '../operator-error';
 import { migrateDatabase } from './migrations';
 
-/** Creates an empty file, and its directory, that only the current user can read. */
+/** Creates the directory of filePath, and an empty file that only the current user can read. */
 export function createPrivateFile(filePath: string): void {
   mkdirSync(path.dirname(filePath), { recursive: true });
-  closeSync(openSync(filePath, 'a', 0o600));
+  writeFileSync(filePath, '', { flag: 'a', mode: 0o600 });
 }
 
 /** Opens or creates the database at databasePath (or `:memory:`) and migrates it. */
 export function openDatabase(databasePath: string): Database {
-  if (databasePath !== ':memory:' && !existsSync(databasePath)) {
-    createPrivateFile(databasePath);
-  }
-  const database = new Sqlite(databasePath);
+  let database: Database | undefined;
   try {
+    if (databasePath !== ':memory:' && !existsSync(databasePath)) {
+      createPrivateFile(databasePath);
+    }
+    database = new Sqlite(databasePath);
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
@@ -23,7 +25,7 @@ export function openDatabase(databasePath: string): Database {
     migrateDatabase(database);
     return database;
   } catch (error) {
-    database.close();
-    throw error;
+    database?.close();
+    throw wrapError(`Cannot open database ${databasePath}`, error);
   }
 }

@@ -23,3 +23,14 @@ export function createFieldError(fieldPath: string, message: string): ApiError {
     fields: { [fieldPath]: message },
   });
 }
+
+export function createNotFoundError(parameter: string, id: string): ApiError {
+  return new ApiError('not_found', `Unknown ${parameter} ${id}`);
+}
+
+export function createIdConflictError(id: string): ApiError {
+  return new ApiError(
+    'id_conflict',
+    `id ${id} belongs to another event or organization`,
+  );
+}

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context';
-import { getStatement } from '../database/statements';
+import { getStatement, runInTransaction } from '../database/statements';
 
 /**
  * Reserves revisionCount consecutive revisions of the event, notifies its long
@@ -35,14 +35,21 @@ export function markTicketsChanged(
   ticketIds.forEach((id, index) => statement.run(firstRevision + index, id));
 }
 
-/** Makes the changes route send the event with its sessions and ticket types again. */
-export function markEventDetailsChanged(
+/**
+ * Runs `write` in a transaction, after which the changes route sends the event
+ * with its sessions and ticket types again.
+ */
+export function changeEventDetails(
   { database, changeNotifier }: ServerContext,
   eventId: string,
+  write: () => void,
 ): void {
-  getStatement(
-    database,
-    'UPDATE events SET details_version = details_version + 1 WHERE id = ?',
-  ).run(eventId);
+  runInTransaction(database, () => {
+    write();
+    getStatement(
+      database,
+      'UPDATE events SET details_version = details_version + 1 WHERE id = ?',
+    ).run(eventId);
+  });
   changeNotifier.notifyEventChange(eventId);
 }
