@@ -1,0 +1,24 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { BackHandler, Linking } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import type { SystemUi } from '../system';
+
+export const systemUi: SystemUi = {
+  hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  openAppSettings: () => Linking.openSettings(),
+  setKeepAwake: isEnabled =>
+    isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+  onBackPress(listener) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        listener();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  },
+};
