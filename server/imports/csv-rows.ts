@@ -1,0 +1,62 @@
+import Papa from 'papaparse';
+import { unescapeCell } from '../exports/cell-escape';
+import { createTooLargeError } from './import-errors';
+
+/** The size of an Excel sheet. Empty rows count towards it. */
+const MAX_ROW_NUMBER = 1_048_576;
+
+export interface CsvRow {
+  /** The row that a spreadsheet shows, counted from 1. */
+  rowNumber: number;
+  cells: string[];
+  hasUnclosedQuote: boolean;
+}
+
+export function readCell({ cells }: CsvRow, index: number): string {
+  return unescapeCell(cells[index]?.trim() ?? '');
+}
+
+/** Returns the first maxRowCount rows of text that are not empty. */
+export function parseCsvRows(
+  text: string,
+  delimiter: string,
+  maxRowCount: number,
+): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(normalizeTypedQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    // Fast mode splits the whole text before the first row can be counted.
+    fastMode: false,
+    step: ({ data: cells, errors }, parser) => {
+      rowNumber += 1;
+      // The line ending of the last row is followed by one more, empty row.
+      if (rowNumber > MAX_ROW_NUMBER + 1) {
+        throw createTooLargeError(MAX_ROW_NUMBER, 'rows');
+      }
+      if (cells.some(cell => cell.trim() !== '')) {
+        rows.push({ rowNumber, cells, hasUnclosedQuote: errors.length > 0 });
+      }
+      if (rows.length === maxRowCount) {
+        parser.abort();
+      }
+    },
+  });
+  return rows;
+}
+
+/**
+ * The parser takes a cell as quoted exactly when its first character is a quote.
+ * So this removes the space in `a, "Okafor, Ada"`, and adds one before the
+ * unquoted `"Big Al" Jones`. Neither pattern occurs in well-formed CSV.
+ */
+function normalizeTypedQuotes(text: string, delimiter: string): string {
+  const cellStart = `(^|[${delimiter}\\n])`;
+  const plainCharacter = `[^"\\s${delimiter}]`;
+  const paddedQuote = `${cellStart} +"(?=${plainCharacter})`;
+  const literalQuote = `${cellStart}"(?=[^"\\n${delimiter}]+" *${plainCharacter})`;
+  return text
+    .replace(new RegExp(paddedQuote, 'g'), '$1"')
+    .replace(new RegExp(literalQuote, 'g'), '$1 "');
+}

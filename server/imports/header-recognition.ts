@@ -1,0 +1,100 @@
+import { IMPORT_FIELDS, type ImportField } from '../../domain/schemas/import';
+import {
+  ATTENDEE_TERMS,
+  BUYER_TERMS,
+  CANCELLATION_FLAG_TERMS,
+  HEADER_TERMS_BY_FIELD,
+  normalizeTerm,
+} from './vocabulary';
+
+const MAX_HEADER_LENGTH = 100;
+
+/** Whom a column describes. A lower value wins. */
+export const Subject = { attendee: 0, unspecified: 1, buyer: 2 } as const;
+
+export const ORDER_FIELDS: ImportField[] = [
+  'ticketType',
+  'orderRef',
+  'quantity',
+];
+
+/** Fields that a file can state for both the attendee and the buyer. */
+const PERSONAL_FIELDS = IMPORT_FIELDS.filter(
+  field => !ORDER_FIELDS.includes(field),
+);
+
+export interface HeaderMatch {
+  field: ImportField;
+  subject: (typeof Subject)[keyof typeof Subject];
+  /** The index of the header among its field's terms. A lower value wins. */
+  termIndex: number;
+}
+
+const MATCH_BY_TERM = buildMatchIndex();
+
+export function recognizeHeader(header: string): HeaderMatch | undefined {
+  if (header.length > MAX_HEADER_LENGTH) {
+    return undefined;
+  }
+  const headerWithoutRemark = header.replace(/\(.*\)/s, '');
+  return (
+    MATCH_BY_TERM.get(normalizeTerm(header)) ??
+    MATCH_BY_TERM.get(normalizeTerm(headerWithoutRemark))
+  );
+}
+
+/** Orders the columns of one field so that the preferred column is first. */
+export function sortByPreference<Column extends { header: string }>(
+  columns: Column[],
+): Column[] {
+  const getTermIndex = ({ header }: Column) =>
+    recognizeHeader(header)?.termIndex ?? 0;
+  return columns.toSorted(
+    (left, right) =>
+      getSubject(left.header) - getSubject(right.header) ||
+      getTermIndex(left) - getTermIndex(right),
+  );
+}
+
+export function getSubject(header: string): HeaderMatch['subject'] {
+  return recognizeHeader(header)?.subject ?? Subject.unspecified;
+}
+
+/** A later entry replaces an earlier one, so `Ticket name` is the ticket type. */
+function buildMatchIndex(): Map<string, HeaderMatch> {
+  const attendeeQualifiers = [...ATTENDEE_TERMS, 'ticket'];
+  return new Map([
+    ...listMatches(PERSONAL_FIELDS, BUYER_TERMS, Subject.buyer),
+    ...listMatches(ORDER_FIELDS, attendeeQualifiers, Subject.unspecified),
+    ...listMatches(PERSONAL_FIELDS, attendeeQualifiers, Subject.attendee),
+    ...listMatches(IMPORT_FIELDS, [''], Subject.unspecified),
+    ...listExactMatches('name', ATTENDEE_TERMS),
+    ...listExactMatches('status', CANCELLATION_FLAG_TERMS),
+  ]);
+}
+
+/** Combines each term of `fields` with each qualifier, before and after it. */
+function listMatches(
+  fields: readonly ImportField[],
+  qualifiers: string[],
+  subject: HeaderMatch['subject'],
+): [string, HeaderMatch][] {
+  return fields.flatMap(field =>
+    HEADER_TERMS_BY_FIELD[field].flatMap((term, termIndex) =>
+      qualifiers.flatMap((qualifier): [string, HeaderMatch][] => [
+        [qualifier + term, { field, subject, termIndex }],
+        [term + qualifier, { field, subject, termIndex }],
+      ]),
+    ),
+  );
+}
+
+function listExactMatches(
+  field: ImportField,
+  terms: string[],
+): [string, HeaderMatch][] {
+  return terms.map((term, termIndex) => [
+    term,
+    { field, subject: Subject.unspecified, termIndex },
+  ]);
+}

@@ -1,0 +1,91 @@
+import { attendeeFieldsSchema } from '../../domain/schemas/attendee';
+import type { TicketType } from '../../domain/schemas/event';
+import type { ImportSkipReason } from '../../domain/schemas/import';
+import type { NewTicket } from '../attendees/ticket-writes';
+import type { AttendeeRow } from './attendee-rows';
+import { getIdentityKey, normalizeText } from './row-identity';
+
+export type TicketTypeFinder = (name: string) => TicketType | undefined;
+
+export interface ValidatedRow {
+  rowNumber: number;
+  identityKey: string;
+  ticketTypeName: string;
+  ticketCount: number;
+  /** Valid only if skipReason is null. */
+  ticket: NewTicket;
+  skipReason: ImportSkipReason | null;
+}
+
+/** The finder resolves a blank name to the event's only ticket type. */
+export function createTicketTypeFinder(
+  ticketTypes: TicketType[],
+): TicketTypeFinder {
+  const ticketTypeByName = new Map(
+    ticketTypes.toReversed().map(type => [normalizeText(type.name), type]),
+  );
+  if (ticketTypes.length === 1) {
+    ticketTypeByName.set('', ticketTypes[0]);
+  }
+  return name => ticketTypeByName.get(normalizeText(name));
+}
+
+export function validateRow(
+  row: AttendeeRow,
+  findTicketType: TicketTypeFinder,
+): ValidatedRow {
+  const { name, email, phone, orderRef } = row;
+  const ticketType = findTicketType(row.ticketTypeName);
+  const ticketTypeId = ticketType?.id ?? '';
+  const identityKey = getIdentityKey({
+    name,
+    email,
+    phone,
+    ticketTypeId,
+    orderRef,
+  });
+  return {
+    rowNumber: row.rowNumber,
+    identityKey,
+    ticketTypeName: row.ticketTypeName,
+    ticketCount: row.ticketCount ?? 1,
+    ticket: {
+      ticketTypeId,
+      name,
+      email: email || null,
+      phone: phone || null,
+      orderRef: orderRef || null,
+      orderAmountMinor: ticketType?.priceMinor ?? 0,
+      importKey: identityKey,
+    },
+    skipReason: getSkipReason(row, ticketType),
+  };
+}
+
+function getSkipReason(
+  row: AttendeeRow,
+  ticketType: TicketType | undefined,
+): ImportSkipReason | null {
+  const isValid = (field: 'name' | 'email' | 'phone' | 'orderRef') =>
+    attendeeFieldsSchema.shape[field].safeParse(row[field]).success;
+
+  if (row.isInactive) {
+    return 'inactive_status';
+  }
+  if (row.name === '') {
+    return 'missing_name';
+  }
+  if (!isValid('email')) {
+    return 'invalid_email';
+  }
+  if (!ticketType) {
+    return 'unknown_ticket_type';
+  }
+  if (row.ticketCount === null) {
+    return 'invalid_quantity';
+  }
+  if (!isValid('name') || !isValid('phone') || !isValid('orderRef')) {
+    return 'value_too_long';
+  }
+  return null;
+}
