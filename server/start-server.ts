@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import pino from 'pino';
 import { removeExpiredTokens } from './accounts/tokens';
+import { deleteExpiredReports } from './anonymous-data/diagnostic-reports';
 import { MINUTE_MS } from './clock';
 import type { ServerConfig } from './config';
 import { createContext, type ServerContext } from './context';
@@ -57,6 +58,7 @@ function removeExpiredData(context: ServerContext): void {
   context.passwordAttemptLimiter.removeExpiredHistories();
   try {
     removeExpiredTokens(context);
+    deleteExpiredReports(context);
   } catch (error) {
     context.logger.error({ error: describeError(error) }, 'Cleanup failed');
   }
