@@ -110,7 +110,10 @@ function createDeviceInfo(): DeviceInfo {
   };
 }
 
-/** Returns axios's Node adapter, with each request's timeout running on `clock`. */
+/**
+ * Returns axios's Node adapter, with each request's timeout running on `clock`.
+ * The React Native build of axios lacks that adapter, and uses Node's fetch.
+ */
 export function createNodeHttpAdapter(clock: Clock): AxiosAdapter {
   return async config => {
     const controller = new AbortController();
@@ -118,7 +121,7 @@ export function createNodeHttpAdapter(clock: Clock): AxiosAdapter {
     const cancelTimeout = clock.startTimer(abortRequest, config.timeout!);
     config.signal?.addEventListener?.('abort', abortRequest);
     try {
-      const response = await axios.getAdapter('http')({
+      const response = await axios.getAdapter(['http', 'fetch'])({
         ...config,
         proxy: false,
         signal: controller.signal,
