@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { MAX_BATCH_SIZE } from '../limits';
-import { createListSchema, idSchema, timestampSchema } from './common';
-
-const BATCH_LIMITS = { minLength: 1, maxLength: MAX_BATCH_SIZE };
+import { idSchema, timestampSchema } from './common';
 
 export const checkInSchema = z.object({
   id: idSchema,
@@ -15,16 +13,16 @@ export const checkInSchema = z.object({
 });
 
 export const checkInBatchSchema = z.object({
-  checkIns: createListSchema(checkInSchema, BATCH_LIMITS),
+  checkIns: z.array(checkInSchema).min(1).max(MAX_BATCH_SIZE),
 });
 
 export const bulkActionSchema = checkInSchema
   .pick({ sessionId: true, action: true, deviceId: true, at: true })
   .extend({
-    items: createListSchema(
-      checkInSchema.pick({ id: true, ticketId: true }),
-      BATCH_LIMITS,
-    ),
+    items: z
+      .array(checkInSchema.pick({ id: true, ticketId: true }))
+      .min(1)
+      .max(MAX_BATCH_SIZE),
   });
 
 /** A check-in or check-out as a phone reports it. */

@@ -17,14 +17,3 @@ export const emailSchema = z
   .pipe(z.email({ pattern: /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/ }));
 
 export const amountMinorSchema = z.int().min(0).max(1_000_000_000_000);
-
-/** Checks the length before the items, so that an oversized list is refused quickly. */
-export function createListSchema<Item extends z.ZodType>(
-  itemSchema: Item,
-  { minLength = 0, maxLength }: { minLength?: number; maxLength: number },
-) {
-  return z
-    .custom<z.input<Item>[]>()
-    .check(z.maxLength(maxLength))
-    .pipe(z.array(itemSchema).min(minLength));
-}

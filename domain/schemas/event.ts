@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { Role } from '../permissions';
 import {
   amountMinorSchema,
-  createListSchema,
   idSchema,
   nameSchema,
   timestampSchema,
@@ -44,9 +43,7 @@ const sessionFieldsSchema = z.object({
   name: nameSchema,
   startsAt: timestampSchema,
   endsAt: timestampSchema,
-  ticketTypeIds: createListSchema(idSchema, {
-    maxLength: MAX_TICKET_TYPE_COUNT,
-  }),
+  ticketTypeIds: z.array(idSchema).max(MAX_TICKET_TYPE_COUNT),
 });
 
 export const sessionSchema = sessionFieldsSchema
@@ -70,12 +67,14 @@ export const createEventSchema = eventFieldsSchema
   .extend({
     id: idSchema,
     orgId: idSchema,
-    ticketTypes: createListSchema(ticketTypeSchema, {
-      maxLength: MAX_TICKET_TYPE_COUNT,
-    })
+    ticketTypes: z
+      .array(ticketTypeSchema)
+      .max(MAX_TICKET_TYPE_COUNT)
       .check(uniqueIdCheck)
       .optional(),
-    sessions: createListSchema(sessionSchema, { maxLength: MAX_SESSION_COUNT })
+    sessions: z
+      .array(sessionSchema)
+      .max(MAX_SESSION_COUNT)
       .check(uniqueIdCheck)
       .optional(),
   })

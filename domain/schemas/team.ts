@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import type { Role } from '../permissions';
 import { accountEmailSchema } from './account';
-import { createListSchema, idSchema } from './common';
-
-const idListSchema = createListSchema(idSchema, { maxLength: 1000 });
+import { idSchema } from './common';
 
 export const assignmentSchema = z
   .object({
     role: z.enum(['supervisor', 'volunteer']),
-    eventIds: idListSchema,
-    sessionIds: idListSchema.nullish(),
+    eventIds: z.array(idSchema).max(1000),
+    sessionIds: z.array(idSchema).max(1000).nullish(),
     allEvents: z.boolean().optional(),
   })
   .refine(
