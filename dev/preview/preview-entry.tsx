@@ -12,9 +12,11 @@ createRoot(document.getElementById('root')!).render(
       <div>
         <SampleTicketControls />
         <ScanControls />
-        <DeviceControls />
       </div>
-      <OutputLog />
+      <div>
+        <DeviceControls />
+        <OutputLog />
+      </div>
     </main>
   </>,
 );
