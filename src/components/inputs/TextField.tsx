@@ -1,0 +1,58 @@
+import { useTheme } from '@react-navigation/native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { IconComponent } from '../../constants/icons';
+import { useColors } from '../../hooks/use-colors';
+import { MIN_TOUCH_SIZE, SPACING } from '../../themes/theme';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { InputBox } from './InputBox';
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'onFocus' | 'onBlur'>, FieldFrameProps {
+  Icon: IconComponent;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  Icon,
+  label,
+  helpText,
+  errorText,
+  trailing,
+  ...inputProps
+}: TextFieldProps) {
+  const colors = useColors();
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} helpText={helpText} errorText={errorText}>
+      <InputBox Icon={Icon} hasError={Boolean(errorText)} isFocused={isFocused}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={errorText}
+          autoCorrect={false}
+          keyboardAppearance={theme.dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.accentText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, { color: colors.text }]}
+          {...inputProps}
+        />
+        {trailing}
+      </InputBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SPACING.md,
+    fontSize: 16,
+  },
+});

@@ -1,0 +1,23 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../hooks/use-colors';
+import { SPACING } from '../../themes/theme';
+
+/** Holds a screen's main action below its scrolling content and above the keyboard. */
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const colors = useColors();
+  return (
+    <View style={[styles.footer, { borderColor: colors.separator }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});
