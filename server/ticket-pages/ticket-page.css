@@ -55,7 +55,7 @@ header {
 }
 
 h1 {
-  font-size: 1.5rem;
+  font-size: clamp(1.25rem, 6vw, 1.5rem);
   line-height: 1.2;
 }
 

@@ -63,7 +63,9 @@ function renderCancellation(text: PageText): string {
 }
 
 function renderDetails(ticket: PublicTicket, text: PageText): string {
-  const timezoneName = escapeHtml(ticket.timezone.replaceAll('_', ' '));
+  const timezoneName = escapeHtml(ticket.timezone)
+    .replaceAll('_', ' ')
+    .replaceAll('/', '/<wbr>');
   const venue = escapeHtml(ticket.venue);
   return `<dl>
     <dt>${text.date}</dt>
