@@ -41,7 +41,7 @@ export type ImportQuery = z.infer<typeof importQuerySchema>;
 export interface ImportColumn {
   index: number;
   header: string;
-  /** The column's first value that is not blank, or an empty string. */
+  /** The first value among the column's top rows, or an empty string. */
   sampleValue: string;
   field: ImportField | null;
 }

@@ -1,9 +1,5 @@
 import Papa from 'papaparse';
 import { unescapeCell } from '../exports/cell-escape';
-import { createTooLargeError } from './import-errors';
-
-/** The size of an Excel sheet. Empty rows count towards it. */
-const MAX_ROW_NUMBER = 1_048_576;
 
 export interface CsvRow {
   /** The row that a spreadsheet shows, counted from 1. */
@@ -31,10 +27,6 @@ export function parseCsvRows(
     fastMode: false,
     step: ({ data: cells, errors }, parser) => {
       rowNumber += 1;
-      // The line ending of the last row is followed by one more, empty row.
-      if (rowNumber > MAX_ROW_NUMBER + 1) {
-        throw createTooLargeError(MAX_ROW_NUMBER, 'rows');
-      }
       if (cells.some(cell => cell.trim() !== '')) {
         rows.push({ rowNumber, cells, hasUnclosedQuote: errors.length > 0 });
       }

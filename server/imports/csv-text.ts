@@ -1,5 +1,8 @@
 import { isUtf8 } from 'node:buffer';
-import { createInvalidCsvError } from './import-errors';
+import { createInvalidCsvError, createTooLargeError } from './import-errors';
+
+/** Allows for Excel, which can save all 1,048,576 rows of a nearly empty sheet. */
+const MAX_LINE_COUNT = 2_000_000;
 
 /** The first four bytes, in hex, of formats that are mistaken for CSV. */
 const FORMAT_BY_SIGNATURE = new Map([
@@ -29,8 +32,14 @@ export function decodeCsvFile(fileBytes: Buffer): string {
       'The body is not UTF-8 text. Save the file as "CSV UTF-8".',
     );
   }
-  return new TextDecoder()
-    .decode(fileBytes)
-    .replace(/\r\n?/g, '\n')
-    .replace(SEPARATOR_LINE_PATTERN, '');
+  const text = normalizeLineEndings(new TextDecoder().decode(fileBytes));
+  return text.replace(SEPARATOR_LINE_PATTERN, '');
+}
+
+function normalizeLineEndings(text: string): string {
+  const lines = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) {
+    throw createTooLargeError(MAX_LINE_COUNT, 'lines');
+  }
+  return lines.join('\n');
 }

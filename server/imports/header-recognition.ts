@@ -5,6 +5,7 @@ import {
   CANCELLATION_FLAG_TERMS,
   HEADER_TERMS_BY_FIELD,
   normalizeTerm,
+  ORDER_TERMS,
 } from './vocabulary';
 
 const MAX_HEADER_LENGTH = 100;
@@ -36,11 +37,16 @@ export function recognizeHeader(header: string): HeaderMatch | undefined {
   if (header.length > MAX_HEADER_LENGTH) {
     return undefined;
   }
-  const headerWithoutRemark = header.replace(/\(.*\)/s, '');
   return (
     MATCH_BY_TERM.get(normalizeTerm(header)) ??
-    MATCH_BY_TERM.get(normalizeTerm(headerWithoutRemark))
+    recognizeHeaderWithRemark(header)
   );
+}
+
+/** Accepts `Email (required)`, and ranks `Name (next of kin)` below `Name`. */
+function recognizeHeaderWithRemark(header: string): HeaderMatch | undefined {
+  const match = MATCH_BY_TERM.get(normalizeTerm(header.replace(/\(.*\)/s, '')));
+  return match && { ...match, termIndex: Number.MAX_SAFE_INTEGER };
 }
 
 /** Orders the columns of one field so that the preferred column is first. */
@@ -63,13 +69,15 @@ export function getSubject(header: string): HeaderMatch['subject'] {
 /** A later entry replaces an earlier one, so `Ticket name` is the ticket type. */
 function buildMatchIndex(): Map<string, HeaderMatch> {
   const attendeeQualifiers = [...ATTENDEE_TERMS, 'ticket'];
+  const buyerQualifiers = [...BUYER_TERMS, ...ORDER_TERMS];
   return new Map([
-    ...listMatches(PERSONAL_FIELDS, BUYER_TERMS, Subject.buyer),
+    ...listMatches(PERSONAL_FIELDS, buyerQualifiers, Subject.buyer),
     ...listMatches(ORDER_FIELDS, attendeeQualifiers, Subject.unspecified),
     ...listMatches(PERSONAL_FIELDS, attendeeQualifiers, Subject.attendee),
     ...listMatches(IMPORT_FIELDS, [''], Subject.unspecified),
-    ...listExactMatches('name', ATTENDEE_TERMS),
-    ...listExactMatches('status', CANCELLATION_FLAG_TERMS),
+    ...listExactMatches('name', BUYER_TERMS, Subject.buyer),
+    ...listExactMatches('name', ATTENDEE_TERMS, Subject.unspecified),
+    ...listExactMatches('status', CANCELLATION_FLAG_TERMS, Subject.unspecified),
   ]);
 }
 
@@ -92,9 +100,7 @@ function listMatches(
 function listExactMatches(
   field: ImportField,
   terms: string[],
+  subject: HeaderMatch['subject'],
 ): [string, HeaderMatch][] {
-  return terms.map((term, termIndex) => [
-    term,
-    { field, subject: Subject.unspecified, termIndex },
-  ]);
+  return terms.map((term, termIndex) => [term, { field, subject, termIndex }]);
 }

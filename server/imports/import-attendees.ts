@@ -13,7 +13,7 @@ import { parseAttendeeTable } from './attendee-table';
 import { mapColumns } from './column-mapping';
 import { decodeCsvFile } from './csv-text';
 import { planImport } from './import-plan';
-import { normalizeText } from './row-identity';
+import { normalizeTicketTypeName } from './row-identity';
 import {
   createTicketTypeFinder,
   type ValidatedRow,
@@ -73,7 +73,7 @@ function listUnknownTicketTypes(rows: ValidatedRow[]): string[] {
   const nameByKey = new Map<string, string>();
   for (const { skipReason, ticketTypeName } of rows) {
     if (skipReason === 'unknown_ticket_type' && ticketTypeName !== '') {
-      const key = normalizeText(ticketTypeName);
+      const key = normalizeTicketTypeName(ticketTypeName);
       nameByKey.set(key, nameByKey.get(key) ?? ticketTypeName);
     }
   }

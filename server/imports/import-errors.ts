@@ -14,7 +14,7 @@ export function createInvalidCsvError(
 
 export function createTooLargeError(
   maxCount: number,
-  unit: 'tickets' | 'rows' | 'columns',
+  unit: 'tickets' | 'lines' | 'columns',
 ): ApiError {
   return new ApiError(
     'payload_too_large',

@@ -43,6 +43,9 @@ function findPossibleDuplicates({
   const unmatchedTickets = storedTickets.filter(
     ticket => !matchedTickets.has(ticket),
   );
+  if (unmatchedTickets.length === 0) {
+    return [];
+  }
   const emails = new Set(
     unmatchedTickets.map(({ email }) => normalizeText(email ?? '')),
   );

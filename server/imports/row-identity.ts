@@ -11,7 +11,12 @@ export interface IdentityValues {
 
 /** Removes differences in case, spacing and Unicode form. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+}
+
+/** Also equates `Early Bird` and `EarlyBird`, which would be wrong for people's names. */
+export function normalizeTicketTypeName(name: string): string {
+  return normalizeText(name).replaceAll(' ', '');
 }
 
 /** Keys are stored with imported attendees, so a new format needs a migration. */

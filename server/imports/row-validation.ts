@@ -3,7 +3,13 @@ import type { TicketType } from '../../domain/schemas/event';
 import type { ImportSkipReason } from '../../domain/schemas/import';
 import type { NewTicket } from '../attendees/ticket-writes';
 import type { AttendeeRow } from './attendee-rows';
-import { getIdentityKey, normalizeText } from './row-identity';
+import { getIdentityKey, normalizeTicketTypeName } from './row-identity';
+
+const textFieldsSchema = attendeeFieldsSchema.pick({
+  name: true,
+  phone: true,
+  orderRef: true,
+});
 
 export type TicketTypeFinder = (name: string) => TicketType | undefined;
 
@@ -22,12 +28,14 @@ export function createTicketTypeFinder(
   ticketTypes: TicketType[],
 ): TicketTypeFinder {
   const ticketTypeByName = new Map(
-    ticketTypes.toReversed().map(type => [normalizeText(type.name), type]),
+    ticketTypes
+      .toReversed()
+      .map(type => [normalizeTicketTypeName(type.name), type]),
   );
   if (ticketTypes.length === 1) {
     ticketTypeByName.set('', ticketTypes[0]);
   }
-  return name => ticketTypeByName.get(normalizeText(name));
+  return name => ticketTypeByName.get(normalizeTicketTypeName(name));
 }
 
 export function validateRow(
@@ -66,16 +74,13 @@ function getSkipReason(
   row: AttendeeRow,
   ticketType: TicketType | undefined,
 ): ImportSkipReason | null {
-  const isValid = (field: 'name' | 'email' | 'phone' | 'orderRef') =>
-    attendeeFieldsSchema.shape[field].safeParse(row[field]).success;
-
   if (row.isInactive) {
     return 'inactive_status';
   }
   if (row.name === '') {
     return 'missing_name';
   }
-  if (!isValid('email')) {
+  if (!attendeeFieldsSchema.shape.email.safeParse(row.email).success) {
     return 'invalid_email';
   }
   if (!ticketType) {
@@ -84,7 +89,7 @@ function getSkipReason(
   if (row.ticketCount === null) {
     return 'invalid_quantity';
   }
-  if (!isValid('name') || !isValid('phone') || !isValid('orderRef')) {
+  if (!textFieldsSchema.safeParse(row).success) {
     return 'value_too_long';
   }
   return null;

@@ -58,8 +58,9 @@ export const HEADER_TERMS_BY_FIELD: Record<ImportField, string[]> = {
     boleto, producto, tickettyp, ticketart, ticketkategorie, produkt,
     type de billet, billet, tarif, produit, tipo di biglietto, biglietto,
     prodotto, tipo de bilhete, tipo de ingresso, bilhete, ingresso, ticketsoort,
-    ticket, ticket description, ticket tier, item name, item, type, category,
-    tipo, categoría, kategorie, catégorie`),
+    nombre del ticket, nom du ticket, ticketnaam, ticket, ticket description,
+    ticket tier, item name, item, type, category, tipo, categoría, kategorie,
+    catégorie`),
   orderRef: parseTerms(`
     order ref, order reference, order code, order number, order id, order,
     booking reference, booking ref, booking code, booking number, booking id,
@@ -84,11 +85,15 @@ export const ATTENDEE_TERMS = parseTerms(`
   holder, asistente, participante, invitado, teilnehmer, teilnehmer*in, gast,
   partecipante, deelnemer`);
 
-/** Words that attribute a column to the buyer: `Purchaser name`. */
+/** Words for the buyer, alone or as part of a header: `Purchaser name`. */
 export const BUYER_TERMS = parseTerms(`
-  buyer, ticket buyer, purchaser, customer, order, booking, registration,
-  billing, invoice address, contact, comprador, cliente, pedido, contacto,
-  käufer, besteller, kunde, acheteur, client, commande, acquirente, koper`);
+  buyer, ticket buyer, purchaser, customer, comprador, cliente, käufer,
+  besteller, kunde, acheteur, client, acquirente, koper`);
+
+/** Other words that attribute a column to the buyer: `Order email`. */
+export const ORDER_TERMS = parseTerms(`
+  order, booking, registration, billing, invoice address, contact, pedido,
+  contacto, commande`);
 
 /** Headers of a status column in which "yes" means that the ticket is void. */
 export const CANCELLATION_FLAG_TERMS = parseTerms(`

@@ -32,8 +32,8 @@ describe('header recognition', () => {
     ],
     [
       'a form with remarks in its headers',
-      'Your name *,E-Mail Address (required),Tel. no.,ticketType,ORDER-REF',
-      'Ana Ruiz,ana@example.com,555,VIP,R1',
+      'Name (next of kin),Your name *,E-Mail Address (required),Tel. no.,ticketType,ORDER-REF',
+      'Bo Ruiz,Ana Ruiz,ana@example.com,555,VIP,R1',
     ],
     [
       'a list of guests and their buyers',

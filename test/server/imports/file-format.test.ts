@@ -133,10 +133,7 @@ test.each([
     () => `name,quantity\n${'Ada,100\n'.repeat(1001)}`,
   ],
   ['1,000 columns', () => `name${',note'.repeat(1000)}\nAda`],
-  [
-    'the row count of an Excel sheet',
-    () => `name\nAda${'\n'.repeat(2_000_000)}`,
-  ],
+  ['2,000,000 lines', () => `name\nAda${'\n'.repeat(2_000_000)}`],
 ])('refuses a file over %s with 413', async (_limit, buildFile) => {
   const { postFile, listTickets } = await createOneTypeEvent();
 

@@ -80,6 +80,14 @@ describe('row identity', () => {
     expect(await importRows('John,,,VIP')).toMatchObject({ importedCount: 0 });
   });
 
+  test('distinguishes names that differ in the position of a space', async () => {
+    const { importRows } = await createEventWithRows('Ann Abel,,,VIP');
+
+    expect(await importRows('Anna Bel,,,VIP')).toMatchObject({
+      importedCount: 1,
+    });
+  });
+
   test('matches a ticket that was not imported', async () => {
     const { owner, event, importRows } = await createEmptyEvent();
     await createAttendee(owner, event, { name: 'Ada', orderRef: 'R1' });
