@@ -6,6 +6,7 @@ import type {
 import type { AuthTokens } from '../../../domain/schemas/account';
 import { hasErrorCode } from './api-errors';
 import { createHttpClient } from './http-client';
+import { EVENT_LIST_PATH } from './sync-api';
 
 /** Sends a request as the signed-in user and resolves to the response body. */
 export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
@@ -70,10 +71,11 @@ export function createAuthorizedClient({
   }
 
   function reportForbidden(error: unknown): never {
-    if (
+    const isForbidden =
       hasErrorCode(error, 'access_revoked') ||
-      hasErrorCode(error, 'role_forbidden')
-    ) {
+      hasErrorCode(error, 'role_forbidden');
+    // onForbidden reloads the event list, so the list's own 403 would loop.
+    if (isForbidden && error.request.url !== EVENT_LIST_PATH) {
       onForbidden();
     }
     throw error;

@@ -8,12 +8,15 @@ import type { EventListResponse } from '../../../domain/schemas/event';
 import type { SyncPage } from '../../../domain/schemas/sync';
 import type { SendRequest } from './authorized-client';
 
+export const EVENT_LIST_PATH = '/events';
+
 const SNAPSHOT_TIMEOUT_MS = 30_000;
 const CHANGES_TIMEOUT_MS = 20_000;
 
 export function createSyncApi(sendRequest: SendRequest) {
   return {
-    getEventList: () => sendRequest<EventListResponse>({ url: '/events' }),
+    getEventList: () =>
+      sendRequest<EventListResponse>({ url: EVENT_LIST_PATH }),
 
     getSnapshotPage: (
       eventId: string,

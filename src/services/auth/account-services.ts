@@ -59,9 +59,12 @@ export function createAccountServices(
     ),
     serverClock: new ServerClock(clock, storage.openEncryptedStore('clock')),
     syncApi: createSyncApi(sendRequest),
+    user: account.user,
   };
   const syncEngine = new SyncEngine(syncDependencies);
-  const conflictNotifier = new ConflictNotifier();
+  const conflictNotifier = new ConflictNotifier(
+    storage.openDurableStore('reported-conflicts'),
+  );
   syncEngine.on('conflictFound', conflict =>
     conflictNotifier.reportConflict(conflict),
   );

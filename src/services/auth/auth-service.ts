@@ -6,6 +6,7 @@ import type {
   LoginResponse,
 } from '../../../domain/schemas/account';
 import { createHttpClient } from '../api/http-client';
+import type { CheckInQueue } from '../queue/check-in-queue';
 import {
   createAccountServices,
   type Account,
@@ -63,6 +64,11 @@ export class AuthService extends EventEmitter<AuthEvents> {
     const { data } = await client.post<LoginResponse>(path, body);
     const { accessToken, refreshToken, user } = data;
     await tokenStore.setTokens({ accessToken, refreshToken });
+    if (this.accountServices) {
+      this.stopAccount('requested');
+    }
+    // A sign-out that hit a storage error has left the previous user's caches.
+    this.deleteCaches();
     this.startAccount({ serverUrl, user }, { accessToken, refreshToken });
   }
 
@@ -74,7 +80,8 @@ export class AuthService extends EventEmitter<AuthEvents> {
       () => {
         // A late response to an earlier login must not end the current one.
         if (this.accountServices === services) {
-          this.clearAccount('expired');
+          // The next start or sign-in deletes whatever a storage error leaves.
+          this.clearAccount('expired').catch(() => {});
         }
       },
     );
@@ -83,16 +90,27 @@ export class AuthService extends EventEmitter<AuthEvents> {
     services.syncEngine.syncNow();
   }
 
-  private async clearAccount(reason: SignOutReason): Promise<void> {
-    const { caches, tokenStore } = this.dependencies;
-    const services = this.accountServices;
+  private stopAccount(reason: SignOutReason): void {
+    this.accountServices?.syncEngine.stopSync();
     this.accountServices = null;
-    services?.syncEngine.stopSync();
     this.emit('signedOut', reason);
+  }
+
+  private async clearAccount(reason: SignOutReason): Promise<void> {
+    const queue = this.accountServices?.queue;
+    this.stopAccount(reason);
+    try {
+      this.deleteCaches(queue);
+    } finally {
+      await this.dependencies.tokenStore.clearTokens();
+    }
+  }
+
+  private deleteCaches(queue?: CheckInQueue): void {
+    const { caches } = this.dependencies;
     for (const eventId of caches.getCachedEventIds()) {
       caches.deleteCache(eventId);
-      services?.queue.removeAcknowledgedEntries(eventId);
+      queue?.removeAcknowledgedEntries(eventId);
     }
-    await tokenStore.clearTokens();
   }
 }

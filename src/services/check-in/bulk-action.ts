@@ -1,4 +1,5 @@
 import { getNextCheckInTime } from '../../../domain/check-in-state';
+import { MAX_BATCH_SIZE } from '../../../domain/limits';
 import type { TicketRecord } from '../../../domain/schemas/attendee';
 import type {
   CheckInAction,
@@ -43,6 +44,13 @@ function isDownloaded(
     ?.checkIns.some(record => record.id === id);
 }
 
+/** After a sign-out this queue instance is no longer uploaded, so nothing may be added to it. */
+function assertSignedIn({ syncEngine }: BulkDependencies): void {
+  if (syncEngine.isStopped()) {
+    throw new OfflineError('The user signed out during the bulk action');
+  }
+}
+
 async function decideOnServer(
   dependencies: BulkDependencies,
   { session, action }: BulkCommand,
@@ -64,6 +72,7 @@ async function decideOnServer(
       items: items.map(({ id, ticket }) => ({ id, ticketId: ticket.id })),
     }),
   );
+  assertSignedIn(dependencies);
 
   const skipReasonsById = new Map(
     skipped.map(({ id, reason }) => [id, reason]),
@@ -113,6 +122,9 @@ export async function runBulkAction(
   command: BulkCommand,
 ): Promise<BulkItemResult[]> {
   const { eventView, generateUuid, syncEngine } = dependencies;
+  if (command.codeHashes.length > MAX_BATCH_SIZE) {
+    throw new RangeError(`codeHashes has more than ${MAX_BATCH_SIZE} items`);
+  }
   const items = command.codeHashes
     .flatMap(codeHash => eventView.getTicket(codeHash) ?? [])
     .map(ticket => ({ id: generateUuid(), ticket }));
@@ -127,5 +139,6 @@ export async function runBulkAction(
       }
     }
   }
+  assertSignedIn(dependencies);
   return items.map(item => decideLocally(dependencies, command, item));
 }

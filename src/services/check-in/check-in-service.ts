@@ -1,4 +1,5 @@
 import { getNextCheckInTime } from '../../../domain/check-in-state';
+import type { User } from '../../../domain/schemas/account';
 import type { TicketRecord } from '../../../domain/schemas/attendee';
 import type {
   CheckInAction,
@@ -8,6 +9,7 @@ import type {
 import type { Session } from '../../../domain/schemas/event';
 import { getSkipReason } from '../../../domain/verify-ticket';
 import type { EventView } from '../cache/event-view';
+import { mergeQueueEntries } from '../cache/merge-queue-entries';
 import type { CheckInQueue } from '../queue/check-in-queue';
 import type { ServerClock } from '../sync/server-clock';
 
@@ -61,12 +63,14 @@ export function enqueueCheckIn(
  * reads the ticket again, so a repeated tap sees the record of the first one.
  */
 export function recordManualAction(
-  dependencies: CheckInDependencies,
+  dependencies: CheckInDependencies & { user: User },
   { ticket, session, action }: Omit<CheckInCommand, 'source'>,
 ): SkipReason | null {
+  const { eventView, queue, user } = dependencies;
   // A walk-in's ticket can be checked in before the cache has received it.
   const currentTicket =
-    dependencies.eventView.getTicket(ticket.codeHash) ?? ticket;
+    eventView.getTicket(ticket.codeHash) ??
+    mergeQueueEntries(ticket, queue.getTicketEntries(ticket.codeHash), user);
   const skipReason = getSkipReason(action, currentTicket, session);
   if (!skipReason) {
     enqueueCheckIn(dependencies, {

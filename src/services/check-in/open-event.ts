@@ -23,8 +23,11 @@ export function openEvent(
   syncEngine.startDownload(cache);
 
   function closeEvent() {
-    syncEngine.stopDownload();
-    conflictNotifier.setScanner(null);
+    // A screen can unmount after the next one has opened its event.
+    if (conflictNotifier.getScanner() === scanner) {
+      syncEngine.stopDownload();
+      conflictNotifier.setScanner(null);
+    }
     eventView.closeView();
   }
 

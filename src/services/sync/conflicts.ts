@@ -1,12 +1,11 @@
 import { findOriginalCheckIn } from '../../../domain/check-in-state';
+import type { User } from '../../../domain/schemas/account';
 import type { TicketRecord } from '../../../domain/schemas/attendee';
 import type {
   CheckInOutcome,
   OriginalCheckIn,
   OutcomeReason,
 } from '../../../domain/schemas/check-in';
-import type { EventCache } from '../cache/event-cache';
-import type { CheckInQueue } from '../queue/check-in-queue';
 
 /** A check-in from this device that the server marked `duplicate` or `invalid`. */
 export interface Conflict {
@@ -21,44 +20,26 @@ export interface Conflict {
   reason?: OutcomeReason;
 }
 
-export function isConflictOutcome(outcome: CheckInOutcome | undefined) {
+export function isConflictOutcome(outcome: CheckInOutcome) {
   return outcome === 'duplicate' || outcome === 'invalid';
 }
 
-/**
- * Returns the conflicts that a downloaded ticket reveals: this device's records
- * that the cache or the queue still holds without a conflict. Call it before
- * the ticket is stored.
- */
-export function findNewConflicts(
-  ticket: TicketRecord,
-  cache: EventCache,
-  { deviceId, queue }: { deviceId: string; queue: CheckInQueue },
+/** Returns the conflicts among the records that `user` made on this device. */
+export function findConflicts(
+  { codeHash, checkIns, attendee }: TicketRecord,
+  eventId: string,
+  { deviceId, user }: { deviceId: string; user: User },
 ): Conflict[] {
-  const { codeHash, checkIns, attendee } = ticket;
-
-  function isKnownWithoutConflict(checkInId: string): boolean {
-    const cachedRecord = cache
-      .getTicket(codeHash)
-      ?.checkIns.find(({ id }) => id === checkInId);
-    const entry = queue.findEntry(codeHash, checkInId);
-    return (
-      Boolean(cachedRecord ?? entry) &&
-      !isConflictOutcome(cachedRecord?.outcome) &&
-      !isConflictOutcome(entry?.result?.outcome)
-    );
-  }
-
   return checkIns
     .filter(
       record =>
-        record.deviceId === deviceId &&
         isConflictOutcome(record.outcome) &&
-        isKnownWithoutConflict(record.id),
+        record.deviceId === deviceId &&
+        record.staffUserId === user.id,
     )
     .map(record => ({
       checkInId: record.id,
-      eventId: cache.eventId,
+      eventId,
       codeHash,
       attendeeName: attendee.name,
       originalCheckIn:

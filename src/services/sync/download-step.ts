@@ -3,7 +3,7 @@ import type { SyncPage } from '../../../domain/schemas/sync';
 import { hasErrorCode } from '../api/api-errors';
 import type { CacheMetadata, EventCache } from '../cache/event-cache';
 import { processInChunks } from '../cache/process-in-chunks';
-import { findNewConflicts } from './conflicts';
+import { findConflicts } from './conflicts';
 import type { SyncStepDependencies } from './sync-dependencies';
 import type { StepContext } from './sync-loop';
 
@@ -34,18 +34,15 @@ function storeTickets(
   tickets: TicketRecord[],
 ): void {
   const { queue, onConflict } = dependencies;
-  const conflicts = tickets.flatMap(ticket =>
-    findNewConflicts(ticket, cache, dependencies),
-  );
   cache.setTickets(tickets);
-  for (const { codeHash, checkIns } of tickets) {
-    for (const entry of queue.getTicketEntries(codeHash)) {
-      if (checkIns.some(({ id }) => id === entry.checkIn.id)) {
+  for (const ticket of tickets) {
+    for (const entry of queue.getTicketEntries(ticket.codeHash)) {
+      if (ticket.checkIns.some(({ id }) => id === entry.checkIn.id)) {
         queue.removeEntry(entry);
       }
     }
+    findConflicts(ticket, cache.eventId, dependencies).forEach(onConflict);
   }
-  conflicts.forEach(onConflict);
 }
 
 function advanceMetadata(

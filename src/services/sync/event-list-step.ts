@@ -4,7 +4,7 @@ import type { StepContext } from './sync-loop';
 
 const RELOAD_INTERVAL_MS = 30_000;
 
-/** Loads the event list, and aligns the caches and the blocked records with the access it shows. */
+/** Loads the event list, and aligns the caches and the queue with the access it shows. */
 export class EventListStep {
   private knownMembershipsJson: string | null = null;
 
@@ -26,7 +26,7 @@ export class EventListStep {
   }
 
   private reconcileCaches({ events }: EventListResponse): void {
-    const { caches, onAccessRevoked } = this.dependencies;
+    const { caches, isDownloading, onAccessRevoked, queue } = this.dependencies;
     for (const eventId of caches.getCachedEventIds()) {
       const cache = caches.getCache(eventId);
       const cachedEvent = cache.getMetadata().event;
@@ -35,8 +35,16 @@ export class EventListStep {
         onAccessRevoked(eventId);
       } else if (cachedEvent && cachedEvent.role !== listedEvent.role) {
         cache.invalidateContent();
+      } else if (!cachedEvent && !isDownloading(eventId)) {
+        // An interrupted first page or deletion leaves tickets of an unknown role.
+        caches.deleteCache(eventId);
       }
     }
+    const cachedEventIds = caches.getCachedEventIds();
+    queue
+      .getEntries('acknowledged')
+      .filter(({ eventId }) => !cachedEventIds.includes(eventId))
+      .forEach(entry => queue.removeEntry(entry));
   }
 
   private retryBlockedEntries({ events, memberships }: EventListResponse) {

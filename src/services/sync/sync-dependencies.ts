@@ -1,3 +1,4 @@
+import type { User } from '../../../domain/schemas/account';
 import type { EventListResponse } from '../../../domain/schemas/event';
 import type { Clock } from '../../platform/clock';
 import type { SyncApi } from '../api/sync-api';
@@ -15,10 +16,13 @@ export interface SyncDependencies {
   queue: CheckInQueue;
   serverClock: ServerClock;
   syncApi: SyncApi;
+  user: User;
 }
 
 /** What each step receives from SyncEngine. */
 export interface SyncStepDependencies extends SyncDependencies {
+  isDownloading(eventId: string): boolean;
+  onBatchUploaded(): void;
   onConflict(conflict: Conflict): void;
   onAccessRevoked(eventId: string): void;
   onEventChanged(): void;

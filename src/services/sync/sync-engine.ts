@@ -23,6 +23,7 @@ export interface SyncStatus {
 interface SyncEvents {
   statusChanged: [status: SyncStatus];
   eventListLoaded: [eventList: EventListResponse];
+  /** Can repeat for one conflict. ConflictNotifier reports each one once. */
   conflictFound: [conflict: Conflict];
   accessRevoked: [eventId: string];
   /** A step failed for a reason other than the network or the server, such as a storage error. */
@@ -41,6 +42,8 @@ export class SyncEngine extends EventEmitter<SyncEvents> {
     super();
     this.stepDependencies = {
       ...dependencies,
+      isDownloading: eventId => this.isDownloading(eventId),
+      onBatchUploaded: () => this.retryFailingLoops(),
       onConflict: conflict => this.emit('conflictFound', conflict),
       onEventChanged: () => this.reloadEventList(),
       onAccessRevoked: eventId => {
@@ -119,9 +122,18 @@ export class SyncEngine extends EventEmitter<SyncEvents> {
     this.removeAllListeners();
   }
 
+  /** Returns whether stopSync was called, as it is at sign-out. */
+  isStopped(): boolean {
+    return this.uploadLoop.isStopped();
+  }
+
+  private isDownloading(eventId: string): boolean {
+    return this.download?.cache.eventId === eventId;
+  }
+
   /** Deletes the event's cache and keeps its unsent records. */
   private deleteEventCache(eventId: string): void {
-    if (this.download?.cache.eventId === eventId) {
+    if (this.isDownloading(eventId)) {
       this.stopDownload();
     }
     this.dependencies.caches.deleteCache(eventId);
@@ -144,11 +156,14 @@ export class SyncEngine extends EventEmitter<SyncEvents> {
     });
   }
 
+  /** The server has answered, so no loop needs to wait for its retry delay. */
+  private retryFailingLoops(): void {
+    this.getLoops().forEach(loop => loop.skipRetryDelay());
+  }
+
   private handleSuccess(hasRecovered: boolean): void {
     if (hasRecovered) {
-      this.getLoops()
-        .filter(loop => loop.isFailing())
-        .forEach(loop => loop.forceRun());
+      this.retryFailingLoops();
     }
     this.emitStatus();
   }

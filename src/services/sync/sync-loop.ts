@@ -41,6 +41,10 @@ export class SyncLoop {
     return this.hasFailed;
   }
 
+  isStopped(): boolean {
+    return this.abortController.signal.aborted;
+  }
+
   /** Runs the step, unless the loop is waiting to retry it. */
   requestRun(): void {
     if (!this.hasFailed) {
@@ -52,6 +56,16 @@ export class SyncLoop {
   forceRun(): Promise<void> {
     this.failureCount = 0;
     return this.startRun();
+  }
+
+  /** Runs the step now if the loop is waiting to retry it. */
+  skipRetryDelay(): void {
+    if (this.hasFailed) {
+      this.failureCount = 0;
+      if (!this.currentRun) {
+        this.startRun();
+      }
+    }
   }
 
   stopLoop(): void {

@@ -96,6 +96,7 @@ async function uploadBatch(
         originalCheckIns[result.id],
       ),
     );
+    dependencies.onBatchUploaded();
   } catch (error) {
     if (signal.aborted || !(error instanceof ApiError)) {
       throw error;
