@@ -12,6 +12,8 @@ const ENVIRONMENT_OVERRIDES = {
   PORT: '0',
   METRO_PORT: '0',
   PREVIEW_PORT: '0',
+  // Turns off file watching, so that an edit does not reload the page during a run.
+  CI: 'true',
   // Jest sets `test`, in which Metro does not start.
   NODE_ENV: 'development',
   // Without a cache directory, Metro skips its download of React Native DevTools.

@@ -74,6 +74,8 @@ export function createViteConfig({
     server: {
       middlewareMode: true,
       hmr: { server: httpServer },
+      watch: process.env.CI ? null : {},
+      warmup: { clientFiles: ['*.html'] },
       proxy: {
         [`${API_PROXY_PATH}/`]: {
           target: serverUrl,

@@ -12,6 +12,7 @@
       body {
         margin: 0;
         overflow: hidden;
+        background: #000;
       }
       input,
       textarea {
@@ -21,10 +22,15 @@
         display: flex;
         height: 100vh;
       }
+      #splash {
+        margin: auto;
+        color: #c5c5c5;
+        font-family: system-ui, sans-serif;
+      }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p id="splash">Starting Gatelight…</p></div>
     <script type="module" src="./phone-entry.tsx"></script>
   </body>
 </html>
