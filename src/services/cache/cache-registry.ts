@@ -1,5 +1,6 @@
 import type { DeviceStorage, KeyValueStore } from '../../platform/storage';
 import { EventCache } from './event-cache';
+import { getOrCreateValue } from './get-or-create-value';
 
 /** Knows every event cache on the phone, and holds one instance of each. */
 export class CacheRegistry {
@@ -15,12 +16,11 @@ export class CacheRegistry {
   }
 
   getCache(eventId: string): EventCache {
-    let cache = this.cachesByEventId.get(eventId);
-    if (!cache) {
-      cache = new EventCache(eventId, this.storage, this.metadataStore);
-      this.cachesByEventId.set(eventId, cache);
-    }
-    return cache;
+    return getOrCreateValue(
+      this.cachesByEventId,
+      eventId,
+      () => new EventCache(eventId, this.storage, this.metadataStore),
+    );
   }
 
   /** Unlists the cache last, so an interrupted deletion can be repeated. */

@@ -60,7 +60,7 @@ export class EventCache extends EventEmitter<CacheEvents> {
   }
 
   setMetadata(metadata: CacheMetadata): void {
-    this.metadataStore.setString(this.eventId, JSON.stringify(metadata));
+    this.writeMetadata(metadata);
     this.metadata = metadata;
     this.emit('metadataChanged');
   }
@@ -74,19 +74,32 @@ export class EventCache extends EventEmitter<CacheEvents> {
     return ticket;
   }
 
+  /** If a write fails, it throws, and ticketsChanged covers the writes before it. */
   setTickets(tickets: TicketRecord[]): void {
-    for (const ticket of tickets) {
-      const { codeHash } = ticket;
-      this.getShard(codeHash[0]).setString(codeHash, JSON.stringify(ticket));
+    // Opening a damaged shard clears the cache, so it must precede every write.
+    const shards = tickets.map(({ codeHash }) => this.getShard(codeHash[0]));
+    const storedTickets: TicketRecord[] = [];
+    try {
+      tickets.forEach((ticket, index) => {
+        shards[index].setString(ticket.codeHash, JSON.stringify(ticket));
+        storedTickets.push(ticket);
+      });
+    } finally {
+      this.emit('ticketsChanged', storedTickets, []);
     }
-    this.emit('ticketsChanged', tickets, []);
   }
 
+  /** Handles a failed write as setTickets does. */
   removeTickets(codeHashes: string[]): void {
-    for (const codeHash of codeHashes) {
-      this.getShard(codeHash[0]).removeKey(codeHash);
+    const removedCodeHashes: string[] = [];
+    try {
+      for (const codeHash of codeHashes) {
+        this.getShard(codeHash[0]).removeKey(codeHash);
+        removedCodeHashes.push(codeHash);
+      }
+    } finally {
+      this.emit('ticketsChanged', [], removedCodeHashes);
     }
-    this.emit('ticketsChanged', [], codeHashes);
   }
 
   getCodeHashes(shardName: string): string[] {
@@ -95,20 +108,34 @@ export class EventCache extends EventEmitter<CacheEvents> {
       .filter(key => key !== SHARD_MARKER_KEY);
   }
 
-  /** Clears the cursor first, so an interrupted call is repeated by the next download. */
+  /**
+   * Clears the cursor first, so the next download repeats a call that fails or
+   * is interrupted. Emits last, because a listener that reads a corrupt ticket
+   * would re-enter this method.
+   */
   clearContent(): void {
-    this.setMetadata(EMPTY_METADATA);
+    this.metadata = EMPTY_METADATA;
+    this.writeMetadata(EMPTY_METADATA);
     for (const shardName of SHARD_NAMES) {
       const shard = this.getShard(shardName);
       shard.clearAll();
       shard.setString(SHARD_MARKER_KEY, 'true');
     }
     this.emit('cleared');
+    this.emit('metadataChanged');
   }
 
   invalidateContent(): void {
-    this.clearContent();
-    this.emit('invalidated');
+    try {
+      this.clearContent();
+    } finally {
+      // A request in flight must not store its cursor over a partly cleared cache.
+      this.emit('invalidated');
+    }
+  }
+
+  private writeMetadata(metadata: CacheMetadata): void {
+    this.metadataStore.setString(this.eventId, JSON.stringify(metadata));
   }
 
   private getShard(shardName: string): KeyValueStore {

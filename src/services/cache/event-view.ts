@@ -8,7 +8,8 @@ import type {
 } from '../../../domain/schemas/event';
 import type { Clock } from '../../platform/clock';
 import type { CheckInQueue, QueueEntry } from '../queue/check-in-queue';
-import { parseQuery } from '../search/search-text';
+import { parseQuery } from '../search/search-terms';
+import { normalizeSearchText } from '../search/search-text';
 import { SHARD_NAMES, type EventCache } from './event-cache';
 import { mergeQueueEntries, type LocalTicket } from './merge-queue-entries';
 import { processInChunks, yieldToEventLoop } from './process-in-chunks';
@@ -25,7 +26,7 @@ interface EventViewDependencies {
 
 /** Reads an open event as the phone shows it: the cache plus the queue. */
 export class EventView extends EventEmitter<{ changed: [] }> {
-  private readonly abortController = new AbortController();
+  private readonly indexBuildController = new AbortController();
   private index = new TicketIndex();
   private hasIndexedCache = false;
   private revision = 0;
@@ -37,12 +38,17 @@ export class EventView extends EventEmitter<{ changed: [] }> {
     cache.on('ticketsChanged', this.indexTickets, this);
     cache.on('metadataChanged', this.emitChange, this);
     cache.on('cleared', this.clearIndex, this);
-    this.indexCache();
+    this.indexCache().catch(error => {
+      // If clearing a corrupt cache failed, the download retries and reports it.
+      if (cache.getMetadata().cursor !== null) {
+        throw error;
+      }
+    });
   }
 
   closeView(): void {
     const { cache, queue } = this.dependencies;
-    this.abortController.abort();
+    this.indexBuildController.abort();
     queue.off('entryChanged', this.indexQueueEntry, this);
     cache.off('ticketsChanged', this.indexTickets, this);
     cache.off('metadataChanged', this.emitChange, this);
@@ -91,9 +97,9 @@ export class EventView extends EventEmitter<{ changed: [] }> {
   }
 
   getOrderTickets(orderRef: string): TicketSummary[] {
-    return this.searchTickets(orderRef).filter(
-      summary => summary.orderRef === orderRef,
-    );
+    return this.index
+      .findTickets([{ text: normalizeSearchText(orderRef) }])
+      .filter(summary => summary.orderRef === orderRef);
   }
 
   private mergeQueue(ticket: TicketRecord): LocalTicket {
@@ -107,7 +113,7 @@ export class EventView extends EventEmitter<{ changed: [] }> {
 
   private async indexCache(): Promise<void> {
     const { cache, clock } = this.dependencies;
-    const { signal } = this.abortController;
+    const { signal } = this.indexBuildController;
     for (const shardName of SHARD_NAMES) {
       await yieldToEventLoop(clock);
       if (signal.aborted) {
@@ -119,6 +125,13 @@ export class EventView extends EventEmitter<{ changed: [] }> {
         codeHashes => codeHashes.forEach(this.indexStoredTicket, this),
       );
     }
+    if (!signal.aborted) {
+      this.finishIndexBuild();
+    }
+  }
+
+  private finishIndexBuild(): void {
+    this.indexBuildController.abort();
     this.hasIndexedCache = true;
     this.emitChange();
   }
@@ -141,9 +154,10 @@ export class EventView extends EventEmitter<{ changed: [] }> {
     this.emitChange();
   }
 
+  /** Ends the build, because every later ticket arrives through ticketsChanged. */
   private clearIndex(): void {
     this.index = new TicketIndex();
-    this.emitChange();
+    this.finishIndexBuild();
   }
 
   private emitChange(): void {

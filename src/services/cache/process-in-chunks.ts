@@ -1,6 +1,6 @@
 import type { Clock } from '../../platform/clock';
 
-const CHUNK_SIZE = 200;
+const CHUNK_SIZE = 100;
 
 export function yieldToEventLoop(clock: Clock): Promise<void> {
   return new Promise(resolve => clock.startTimer(resolve, 0));

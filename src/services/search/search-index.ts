@@ -1,11 +1,12 @@
-import { matchesTerm, type SearchTerm } from './search-text';
+import {
+  createBlock,
+  collectMatches,
+  type SearchBlock,
+  type SearchEntry,
+} from './search-block';
+import { getRequiredText, matchesTerm, type SearchTerm } from './search-terms';
 
-const MAX_BLOCK_SIZE = 128;
-
-export interface SearchEntry {
-  codeHash: string;
-  searchText: string;
-}
+const MAX_BLOCK_SIZE = 32;
 
 function isOrderedBefore(a: SearchEntry, b: SearchEntry): boolean {
   return a.searchText === b.searchText
@@ -29,49 +30,59 @@ function findLowerBound(length: number, isBefore: (index: number) => boolean) {
 }
 
 /**
- * Entries in name order. They are held in small sorted blocks, so an insertion
- * moves few entries and no search has to sort its results.
+ * Entries in name order. They are held in small sorted blocks, so a change
+ * rebuilds one block and no search has to sort its results.
  */
 export class SearchIndex<Entry extends SearchEntry> {
   /** Only the last block can be empty. */
-  private readonly blocks: Entry[][] = [[]];
+  private readonly blocks: SearchBlock<Entry>[] = [createBlock([])];
 
   addEntry(entry: Entry): void {
-    const { block, blockIndex, entryIndex } = this.locateEntry(entry);
-    block.splice(entryIndex, 0, entry);
-    if (block.length > MAX_BLOCK_SIZE) {
-      this.blocks.splice(blockIndex + 1, 0, block.splice(MAX_BLOCK_SIZE / 2));
+    const { entries, blockIndex, entryIndex } = this.locateEntry(entry);
+    entries.splice(entryIndex, 0, entry);
+    if (entries.length > MAX_BLOCK_SIZE) {
+      const nextBlock = createBlock(entries.splice(MAX_BLOCK_SIZE / 2));
+      this.blocks.splice(blockIndex + 1, 0, nextBlock);
     }
+    this.blocks[blockIndex] = createBlock(entries);
   }
 
+  /** `entry` must be in the index. */
   removeEntry(entry: Entry): void {
-    const { block, blockIndex, entryIndex } = this.locateEntry(entry);
-    block.splice(entryIndex, 1);
-    if (block.length === 0 && blockIndex < this.blocks.length - 1) {
+    const { entries, blockIndex, entryIndex } = this.locateEntry(entry);
+    entries.splice(entryIndex, 1);
+    if (entries.length === 0 && blockIndex < this.blocks.length - 1) {
       this.blocks.splice(blockIndex, 1);
+    } else {
+      this.blocks[blockIndex] = createBlock(entries);
     }
   }
 
   /** Returns the entries that match every term, in name order. */
   findEntries(terms: readonly SearchTerm[]): Entry[] {
-    return this.blocks.flatMap(block =>
-      terms.reduce(
-        (entries, term) =>
-          entries.filter(entry => matchesTerm(entry.searchText, term)),
-        block,
-      ),
+    const requiredText = getRequiredText(terms);
+    const candidates: Entry[] = [];
+    for (const block of this.blocks) {
+      collectMatches(block, requiredText, candidates);
+    }
+    const uncheckedTerms = terms.filter(term => term.text !== requiredText);
+    return uncheckedTerms.reduce(
+      (entries, term) =>
+        entries.filter(entry => matchesTerm(entry.searchText, term)),
+      candidates,
     );
   }
 
   private locateEntry(entry: Entry) {
     const { blocks } = this;
-    const blockIndex = findLowerBound(blocks.length - 1, index =>
-      isOrderedBefore(blocks[index][blocks[index].length - 1], entry),
+    const blockIndex = findLowerBound(blocks.length - 1, index => {
+      const block = blocks[index];
+      return isOrderedBefore(block.entries[block.entries.length - 1], entry);
+    });
+    const { entries } = blocks[blockIndex];
+    const entryIndex = findLowerBound(entries.length, index =>
+      isOrderedBefore(entries[index], entry),
     );
-    const block = blocks[blockIndex];
-    const entryIndex = findLowerBound(block.length, index =>
-      isOrderedBefore(block[index], entry),
-    );
-    return { block, blockIndex, entryIndex };
+    return { entries, blockIndex, entryIndex };
   }
 }
