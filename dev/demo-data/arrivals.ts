@@ -68,7 +68,7 @@ export async function createArrivals(
   tickets: TicketRecord[],
 ): Promise<void> {
   const { event, pastSession } = conference;
-  const firstDayTickets = tickets.filter((_, index) => index % 7 < 6);
+  const firstDayTickets = tickets.filter((_, index) => index % 7 < 2);
   const arrivals = [
     ...buildArrivals(
       firstDayTickets,

@@ -1,4 +1,4 @@
-/** Every list has 6 names. */
+/** Each group has 6 given names and 6 family names. */
 const NAME_GROUPS = [
   [
     'Emma, Oliver, Grace, Henry, Chloe, Samuel',
