@@ -7,6 +7,7 @@ import type {
 import type { SyncPage } from '../../domain/schemas/sync';
 import type { AssignmentRequest } from '../../domain/schemas/team';
 import { getSuccessBody } from '../support/api-client';
+import { importGuests } from '../support/import-guests';
 import {
   createAttendee,
   createEvent,
@@ -43,18 +44,7 @@ export class Organizer {
   async addEvent(ticketCount: number): Promise<void> {
     const id = this.context.random.generateUuid();
     this.events.push(await createEvent(this.owner, { id }));
-    const rows = Array.from(
-      { length: ticketCount },
-      (_, index) => `Guest ${index},${index % 2 ? 'General' : 'VIP'}`,
-    );
-    await getSuccessBody(
-      this.owner.request(
-        'POST',
-        `/events/${id}/attendees/import`,
-        ['name,ticket_type', ...rows].join('\n'),
-        { headers: { 'content-type': 'text/csv' } },
-      ),
-    );
+    await importGuests(this.owner, id, ticketCount);
     const tickets = await this.fetchTickets(id);
     tickets.forEach(ticket => this.ticketCodes.add(ticket.code!));
     // Both ends of the list are used, so that the first and the last page change.

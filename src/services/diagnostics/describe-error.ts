@@ -9,6 +9,11 @@ const ERROR_NAME_PATTERN = /^[A-Za-z]{0,60}Error$/;
 const STACK_FRAME_PATTERN =
   /^\s+at (?:async |new )?([\w$.<>]{1,120}) \(.*:(\d+:\d+)\)$/gm;
 
+/** Returns an empty string if `message` was replaced, because `stack` then holds the old one. */
+function getStackWithoutMessage({ stack, message }: Error): string {
+  return stack?.includes(message) ? stack.replace(message, '') : '';
+}
+
 /**
  * Returns the error's class name and its code positions. The message and file
  * paths are left out, because they can contain personal data.
@@ -19,10 +24,11 @@ export function describeError(
   if (!(error instanceof Error)) {
     return { errorName: 'UnknownError', stackFrames: [] };
   }
-  const stack = (error.stack ?? '').replace(error.message, '');
   return {
     errorName: ERROR_NAME_PATTERN.test(error.name) ? error.name : 'Error',
-    stackFrames: [...stack.matchAll(STACK_FRAME_PATTERN)]
+    stackFrames: [
+      ...getStackWithoutMessage(error).matchAll(STACK_FRAME_PATTERN),
+    ]
       .slice(0, MAX_STACK_FRAME_COUNT)
       .map(([, functionName, position]) => `${functionName}:${position}`),
   };
