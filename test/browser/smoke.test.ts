@@ -89,7 +89,6 @@ function rescanUntilOverlay(overlayText: string) {
     const [overlay] = await phone
       .getByTestId('scan-overlay')
       .filter({ hasText: overlayText })
-      .locator('..')
       .evaluateAll(elements =>
         elements.map(element => ({
           text: element.textContent,
