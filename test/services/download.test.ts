@@ -84,6 +84,16 @@ test('long-polls for 8 s after a pause of 500 ms', async () => {
   ]);
 });
 
+test('gives every sync request a timeout', async () => {
+  const phone = await gate.startPhone();
+  phone.scanTicket(gate.tickets[0]);
+  await phone.waitForEmptyQueue();
+
+  for (const route of ['login', 'events', 'snapshot', 'changes', 'checkins']) {
+    expect(phone.getRequests(route)[0].timeout).toBeGreaterThan(0);
+  }
+});
+
 test('shows a corrected name for the original code', async () => {
   const phone = await gate.startPhone();
   const [ticket] = gate.tickets;

@@ -58,7 +58,8 @@ export function assertViewEqualsServer(
 ): void {
   const { id, role } = eventView.getEvent();
   const { counts, tickets } = events.find(event => event.id === id)!;
-  assert.ok(assignment?.eventIds.includes(id), 'An unassigned event is open');
+  assert.ok(assignment, 'A revoked member has an event open');
+  assert.ok(assignment.eventIds.includes(id), 'An unassigned event is open');
   assert.ok(eventView.isIndexReady(), 'The download is incomplete');
   assert.equal(role, assignment.role);
   assert.equal(eventView.getTicketCount(), tickets.length);

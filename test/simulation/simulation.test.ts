@@ -1,6 +1,8 @@
 import { runSimulation } from './run-simulation';
 import { Totals } from './simulation-context';
 
+// SIMULATION_FIRST_SEED=1 SIMULATION_SEED_COUNT=1000 npx jest test/simulation
+// runs other seeds and prints their totals.
 const { SIMULATION_FIRST_SEED = '0', SIMULATION_SEED_COUNT } = process.env;
 const DEFAULT_SEED_COUNT = 4;
 
