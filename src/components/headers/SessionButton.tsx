@@ -11,10 +11,16 @@ import { Typography } from '../texts/Typography';
 interface SessionButtonProps {
   screenTitle: string;
   session: Session | undefined;
+  /** Makes the session the heading, in place of the screen's title. */
+  isSessionProminent?: boolean;
 }
 
 /** Shows the screen's title above its session, and opens the session switcher. */
-export function SessionButton({ screenTitle, session }: SessionButtonProps) {
+export function SessionButton({
+  screenTitle,
+  session,
+  isSessionProminent,
+}: SessionButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const openSwitcher = useSessionSwitcher();
@@ -26,8 +32,8 @@ export function SessionButton({ screenTitle, session }: SessionButtonProps) {
       style={styles.button}
     >
       <Typography
-        variant="small"
-        tone="secondaryText"
+        variant={isSessionProminent ? 'caption' : 'heading'}
+        maxFontSizeMultiplier={1.4}
         numberOfLines={1}
         isCentered
       >
@@ -35,7 +41,8 @@ export function SessionButton({ screenTitle, session }: SessionButtonProps) {
       </Typography>
       <View style={styles.session}>
         <Typography
-          variant="heading"
+          variant={isSessionProminent ? 'heading' : 'label'}
+          tone="accentText"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
           style={styles.sessionName}
@@ -43,7 +50,7 @@ export function SessionButton({ screenTitle, session }: SessionButtonProps) {
           {sessionName}
         </Typography>
         <View>
-          <ChevronDownIcon size={20} color={colors.accentText} />
+          <ChevronDownIcon size={18} color={colors.accentText} />
         </View>
       </View>
     </Touchable>

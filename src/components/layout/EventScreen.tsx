@@ -10,6 +10,7 @@ interface EventScreenProps extends PropsWithChildren {
   title: string;
   /** Shown in the header instead of the active session. */
   viewedSession?: Session;
+  isSessionProminent?: boolean;
   headerAction?: ReactNode;
 }
 
@@ -17,6 +18,7 @@ interface EventScreenProps extends PropsWithChildren {
 export function EventScreen({
   title,
   viewedSession,
+  isSessionProminent,
   headerAction,
   children,
 }: EventScreenProps) {
@@ -26,6 +28,7 @@ export function EventScreen({
       <ScreenHeader trailing={headerAction}>
         <SessionButton
           screenTitle={title}
+          isSessionProminent={isSessionProminent}
           session={viewedSession ?? activeSession}
         />
       </ScreenHeader>

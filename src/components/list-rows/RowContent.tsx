@@ -30,7 +30,7 @@ export function RowContent({
       {Icon && <Icon size={22} color={colors.secondaryText} />}
       {leading}
       <View style={styles.texts}>
-        <Typography>{title}</Typography>
+        <Typography style={styles.title}>{title}</Typography>
         {subtitle ? (
           <Typography variant="caption">{subtitle}</Typography>
         ) : null}
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  title: { fontWeight: '500' },
   texts: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,6 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/use-colors';
-import { FILLS } from '../../themes/theme';
+import { RADII } from '../../themes/theme';
 import { Touchable } from '../buttons/Touchable';
 import { RowContent, type RowContentProps } from './RowContent';
 
@@ -12,16 +12,17 @@ interface SwitchRowProps extends RowContentProps {
 /** The whole row is the control, so the switch itself only shows the state. */
 export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
   const colors = useColors();
-  const trailing = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={isOn}
-        thumbColor={FILLS.white.background}
-        trackColor={{
-          true: FILLS.green.background,
-          false: colors.secondaryText,
-        }}
-      />
+  const trackColor = isOn ? colors.accentText : colors.separator;
+  const thumbColor = isOn ? colors.background : colors.secondaryText;
+  const indicator = (
+    <View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        { backgroundColor: trackColor },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: thumbColor }]} />
     </View>
   );
   return (
@@ -30,11 +31,13 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
     >
-      <RowContent trailing={trailing} {...contentProps} />
+      <RowContent trailing={indicator} {...contentProps} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: { width: 50, padding: 4, borderRadius: RADII.pill },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 22, height: 22, borderRadius: RADII.pill },
 });

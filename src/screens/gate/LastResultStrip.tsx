@@ -19,9 +19,9 @@ export function LastResultStrip() {
   if (!result) {
     return null;
   }
-  const { fill, Icon, title, reason, attendeeName } = describeResult(result);
+  const { fill, Icon, title, subtitle, attendeeName } = describeResult(result);
   const heading = attendeeName ?? t('scanner.lastScan');
-  const summary = reason ? `${title}: ${reason}` : title;
+  const summary = subtitle ? `${title} · ${subtitle}` : title;
   const style = [styles.strip, { backgroundColor: colors.card }];
   const content = (
     <>

@@ -8,7 +8,7 @@ export function ScannerScreen() {
   const { t } = useTranslation();
   const session = useActiveSession();
   return (
-    <EventScreen title={t('scanner.title')}>
+    <EventScreen title={t('scanner.title')} isSessionProminent>
       {session ? <SessionScanner session={session} /> : <NoSessionState />}
     </EventScreen>
   );

@@ -30,7 +30,7 @@ const APPEARANCES = {
 
 interface ResultTexts {
   title: string;
-  reason?: string;
+  subtitle?: string;
   detail?: string;
 }
 
@@ -53,14 +53,18 @@ export function useResultDescription() {
       case 'duplicate': {
         const { at, staffName } = result.originalCheckIn;
         return {
-          title: t('scanner.duplicate', { time: formatTime(at), staffName }),
+          title: t('scanner.duplicate'),
+          subtitle: t('scanner.originalCheckIn', {
+            time: formatTime(at),
+            staffName,
+          }),
           detail: formatElapsedTime(at),
         };
       }
       case 'invalid':
         return {
           title: t('scanner.invalid'),
-          reason: t(`scanner.reasons.${result.reason}`),
+          subtitle: t(`scanner.reasons.${result.reason}`),
           detail: result.reason === 'not_found' ? describeListAge() : undefined,
         };
       case 'downloading': {

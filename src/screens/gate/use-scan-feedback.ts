@@ -41,10 +41,10 @@ export function useScanFeedback(): void {
     if (isSoundEnabled) {
       soundPlayer.playSound(FEEDBACK_KINDS[result.status]);
     }
-    const { title, reason, attendeeName, ticketTypeName, detail } =
+    const { title, subtitle, attendeeName, ticketTypeName, detail } =
       describeResult(result);
     AccessibilityInfo.announceForAccessibility(
-      [title, reason, attendeeName, ticketTypeName, detail]
+      [title, subtitle, attendeeName, ticketTypeName, detail]
         .filter(Boolean)
         .join('. '),
     );

@@ -20,7 +20,7 @@ type RowReport = ImportRowReport<ImportSkipReason | ImportWarningReason>;
 export function ImportScreen() {
   const { t } = useTranslation();
   const attendeeImport = useAttendeeImport();
-  const { result } = attendeeImport;
+  const { result, isImported } = attendeeImport;
   const sections = [
     { title: t('import.warnings'), data: result?.warnings ?? [] },
     { title: t('import.skippedRows'), data: result?.skippedRows ?? [] },
@@ -46,6 +46,8 @@ export function ImportScreen() {
   return (
     <EventScreen title={t('import.title')}>
       <SectionList<RowReport>
+        // A new key scrolls to the top, where the outcome is.
+        key={isImported ? 'imported' : 'preview'}
         {...LIST_PROPS}
         sections={sections}
         stickySectionHeadersEnabled={false}
