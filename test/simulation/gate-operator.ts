@@ -10,6 +10,7 @@ import {
 } from '../../src/services/check-in/bulk-action';
 import { recordManualAction } from '../../src/services/check-in/check-in-service';
 import type { EventServices } from '../../src/services/check-in/open-event';
+import type { ScanResult } from '../../src/services/check-in/scan-ticket';
 import type { Organizer } from './organizer';
 import type { SimulatedPhone } from './simulated-phone';
 import type { SimulationContext } from './simulation-context';
@@ -22,7 +23,7 @@ interface GateTask {
   action: CheckInAction;
 }
 
-/** The person who holds `phone`. Notes on the phone what it showed as successful. */
+/** The person who holds `phone`. Logs each action that the phone shows as successful. */
 export class GateOperator {
   constructor(
     private readonly context: SimulationContext,
@@ -70,28 +71,33 @@ export class GateOperator {
   private runScanTask(task: GateTask): void {
     const { services, session, action } = task;
     const { scanner } = services;
-    const { process, reportedConflictIds } = this.phone;
     const ticket = this.organizer.selectTicket(session.eventId);
-    scanner.removeAllListeners('resultShown');
-    scanner.once(
-      'resultShown',
-      process.guardCallback(result => {
-        this.context.totals.addCount('scans');
-        if ('checkInId' in result) {
-          this.confirmRecord(task, 'scan', result.checkInId, ticket.id);
-          // A second result without another scan is this scan's conflict.
-          scanner.on(
-            'resultShown',
-            process.guardCallback(() =>
-              reportedConflictIds.push(result.checkInId),
-            ),
-          );
-        }
-      }),
+    const onResult = this.phone.process.guardCallback((result: ScanResult) =>
+      this.handleScanResult(task, result),
     );
     scanner.setFocused(true);
     scanner.setMode(action === 'in' ? 'check_in' : 'check_out');
+    scanner.on('resultShown', onResult);
     scanner.handleCode(ticket.qrPayload, 'hardware', session);
+    scanner.off('resultShown', onResult);
+  }
+
+  private handleScanResult(task: GateTask, result: ScanResult): void {
+    const { process, reportedConflictIds } = this.phone;
+    this.context.totals.addCount('scans');
+    if (!('checkInId' in result)) {
+      return;
+    }
+    this.confirmRecord(task, 'scan', result.checkInId, result.ticket.id);
+    task.services.scanner.once(
+      'resultShown',
+      process.guardCallback(nextResult => {
+        // A conflict reuses the ticket object, and another scan reads a new one.
+        if (nextResult.ticket === result.ticket) {
+          reportedConflictIds.push(result.checkInId);
+        }
+      }),
+    );
   }
 
   private runManualTask(task: GateTask): void {
