@@ -61,16 +61,24 @@ export class SearchIndex<Entry extends SearchEntry> {
   /** Returns the entries that match every term, in name order. */
   findEntries(terms: readonly SearchTerm[]): Entry[] {
     const requiredText = getRequiredText(terms);
+    const uncheckedTerms = terms.filter(term => term.text !== requiredText);
     const candidates: Entry[] = [];
-    for (const block of this.blocks) {
+    for (const block of this.findCandidateBlocks(uncheckedTerms)) {
       collectMatches(block, requiredText, candidates);
     }
-    const uncheckedTerms = terms.filter(term => term.text !== requiredText);
     return uncheckedTerms.reduce(
       (entries, term) =>
         entries.filter(entry => matchesTerm(entry.searchText, term)),
       candidates,
     );
+  }
+
+  /** Omits the blocks in which one of `terms` cannot match. */
+  private findCandidateBlocks(terms: readonly SearchTerm[]) {
+    return terms.reduce((blocks, term) => {
+      const text = getRequiredText([term]);
+      return blocks.filter(block => block.joinedText.includes(text));
+    }, this.blocks);
   }
 
   private locateEntry(entry: Entry) {
