@@ -48,7 +48,9 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['/android', '/ios', '/dist', '/coverage', '/data'],
   settings: {
-    'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
+    'import/resolver': {
+      node: { extensions: ['.js', '.ts', '.tsx', '.d.ts'] },
+    },
   },
   rules: {
     'import/no-restricted-paths': ['error', { zones: IMPORT_RESTRICTIONS }],

@@ -9,6 +9,10 @@ import { useAdapters } from './use-services';
 
 export function useThemeSetting(): Theme {
   const setting = useStoreSelector(state => state.settings.theme);
+  const { systemUi } = useAdapters();
+  useLayoutEffect(() => {
+    systemUi.setTheme(setting);
+  }, [setting, systemUi]);
   const systemScheme = useColorScheme();
   const scheme = setting === 'system' ? systemScheme : setting;
   return scheme === 'light' ? LIGHT_THEME : DARK_THEME;

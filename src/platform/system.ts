@@ -12,9 +12,13 @@ export interface AppLifecycle {
   onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
 }
 
+export type ThemeSetting = 'dark' | 'light' | 'system';
+
 export interface SystemUi {
   hideSplashScreen(): void;
   openAppSettings(): void;
+  /** Applies the theme to system dialogs, bars and the keyboard. */
+  setTheme(theme: ThemeSetting): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Replaces the Android back button's default action until unsubscribed. */
   onBackPress(listener: () => void): Unsubscribe;

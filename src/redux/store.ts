@@ -15,6 +15,9 @@ import { noticesSlice } from './slices/notices-slice';
 import { settingsSlice } from './slices/settings-slice';
 import { syncSlice } from './slices/sync-slice';
 
+/** The default of 32 ms gives false warnings on a slow debug build. */
+const DEV_CHECK_WARNING_MS = 500;
+
 /** Stores the slice under its own key, so that a change rewrites no other slice. */
 function persistSlice<State>(
   slice: { name: string; reducer: Reducer<State> },
@@ -51,7 +54,11 @@ export async function createStore(
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: authService },
-        serializableCheck: { ignoredActions: [PERSIST] },
+        immutableCheck: { warnAfter: DEV_CHECK_WARNING_MS },
+        serializableCheck: {
+          ignoredActions: [PERSIST],
+          warnAfter: DEV_CHECK_WARNING_MS,
+        },
       }).concat(serverQueries.middleware),
     devTools: __DEV__,
   });

@@ -40,6 +40,10 @@ export const systemUi: SystemUi = {
   hideSplashScreen: () => logMessage('App started'),
   openAppSettings: () =>
     logMessage('System settings opened: use the permission switches'),
+  setTheme(theme) {
+    document.documentElement.style.colorScheme =
+      theme === 'system' ? 'light dark' : theme;
+  },
   setKeepAwake: isEnabled =>
     logMessage(`Keep awake: ${isEnabled ? 'on' : 'off'}`),
   onBackPress(listener) {

@@ -36,7 +36,11 @@ export function Toast() {
     <View
       style={[
         styles.toast,
-        { top: insets.top + SPACING.xs, backgroundColor: colors.text },
+        {
+          top: insets.top + SPACING.xs,
+          backgroundColor: colors.text,
+          borderColor: colors.background,
+        },
       ]}
     >
       <Typography variant="label" color={colors.background} isCentered>
@@ -52,7 +56,8 @@ const styles = StyleSheet.create({
     left: SPACING.md,
     right: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 14,
+    paddingVertical: SPACING.md,
+    borderWidth: 2,
     borderRadius: RADII.card,
     pointerEvents: 'none',
   },

@@ -1,4 +1,3 @@
-import { useTheme } from '@react-navigation/native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { IconComponent } from '../../constants/icons';
@@ -23,7 +22,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
-  const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} helpText={helpText} errorText={errorText}>
@@ -32,7 +30,6 @@ export function TextField({
           aria-label={label}
           accessibilityHint={errorText}
           autoCorrect={false}
-          keyboardAppearance={theme.dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accentText}

@@ -1,11 +1,16 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Session } from '../../../domain/schemas/event';
 import { useActiveSessionId } from '../../hooks/use-active-session';
@@ -15,10 +20,12 @@ import { useEvent } from '../../hooks/use-event-view';
 import { useTimeFormatter } from '../../hooks/use-time-formatter';
 import { useStoreDispatch } from '../../redux/hooks';
 import { sessionSelected } from '../../redux/slices/active-session-slice';
-import { MIN_TOUCH_SIZE, SPACING } from '../../themes/theme';
+import { SPACING } from '../../themes/theme';
 import { ChoiceRow } from '../list-rows/ChoiceRow';
 import { SessionCountText } from '../texts/SessionCountText';
 import { Typography } from '../texts/Typography';
+
+const MAX_HEIGHT_FRACTION = 0.75;
 
 interface SessionSwitcherSheetProps {
   onClose(): void;
@@ -30,6 +37,7 @@ export function SessionSwitcherSheet({ onClose }: SessionSwitcherSheetProps) {
   const dispatch = useStoreDispatch();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const { sessions, timezone } = useEvent();
   const activeSessionId = useActiveSessionId();
   const { formatRange } = useTimeFormatter(timezone);
@@ -63,35 +71,42 @@ export function SessionSwitcherSheet({ onClose }: SessionSwitcherSheetProps) {
       <BottomSheet
         accessible={false}
         enablePanDownToClose
-        topInset={insets.top + MIN_TOUCH_SIZE}
+        enableContentPanningGesture={false}
         backdropComponent={renderBackdrop}
         backgroundStyle={{ backgroundColor: colors.card }}
         handleIndicatorStyle={{ backgroundColor: colors.secondaryText }}
         onClose={onClose}
       >
-        <BottomSheetScrollView
-          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
-        >
-          <Typography
-            variant="heading"
-            role="heading"
-            isCentered
-            style={styles.title}
+        <BottomSheetView>
+          <ScrollView
+            style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+            contentContainerStyle={{
+              paddingBottom: insets.bottom + SPACING.lg,
+            }}
           >
-            {t(sessions.length > 0 ? 'sessions.switch' : 'sessions.emptyTitle')}
-          </Typography>
-          {sessions.map(session => (
-            <ChoiceRow
-              key={session.id}
-              role="radio"
-              title={session.name}
-              subtitle={formatRange(session)}
-              trailing={<SessionCountText sessionId={session.id} />}
-              isChecked={session.id === activeSessionId}
-              onPress={() => selectSession(session)}
-            />
-          ))}
-        </BottomSheetScrollView>
+            <Typography
+              variant="heading"
+              role="heading"
+              isCentered
+              style={styles.title}
+            >
+              {t(
+                sessions.length > 0 ? 'sessions.switch' : 'sessions.emptyTitle',
+              )}
+            </Typography>
+            {sessions.map(session => (
+              <ChoiceRow
+                key={session.id}
+                role="radio"
+                title={session.name}
+                subtitle={formatRange(session)}
+                trailing={<SessionCountText sessionId={session.id} />}
+                isChecked={session.id === activeSessionId}
+                onPress={() => selectSession(session)}
+              />
+            ))}
+          </ScrollView>
+        </BottomSheetView>
       </BottomSheet>
     </View>
   );

@@ -15,6 +15,9 @@ const { BLUETOOTH_CONNECT } = PERMISSIONS.ANDROID;
 const isPermissionRequired =
   Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
 
+/** The user is prompted at most once per run of the app. */
+let accessRequest: Promise<void> | undefined;
+
 function isHandheld(): boolean {
   return HANDHELD_BRANDS.includes(getBrand().toUpperCase());
 }
@@ -32,6 +35,15 @@ async function loadBluetooth() {
   return library.default;
 }
 
+async function requestBluetoothAccess(): Promise<void> {
+  if (isPermissionRequired) {
+    await requestPermission(BLUETOOTH_CONNECT);
+  }
+  const bluetooth = await loadBluetooth();
+  // Prompts only if Bluetooth is off, and rejects if the user declines.
+  await bluetooth.requestBluetoothEnabled();
+}
+
 async function findPrinter(): Promise<BluetoothDevice | undefined> {
   const bluetooth = await loadBluetooth();
   const devices = await bluetooth.getBondedDevices();
@@ -43,12 +55,9 @@ export const bluetoothPrinterPort: PrinterPort = {
     if (!isHandheld()) {
       return false;
     }
-    if (isPermissionRequired && !(await requestPermission(BLUETOOTH_CONNECT))) {
-      return false;
-    }
-    const bluetooth = await loadBluetooth();
-    // Prompts only if Bluetooth is off, and rejects if the user declines.
-    await bluetooth.requestBluetoothEnabled();
+    // After a refusal findPrinter rejects, until the user allows access in the system settings.
+    accessRequest ??= requestBluetoothAccess().catch(() => {});
+    await accessRequest;
     return (await findPrinter()) !== undefined;
   },
 

@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../../i18n/create-i18n';
+import type { ThemeSetting } from '../../platform/system';
 import { signedIn } from '../actions';
 
 export interface Settings {
   /** Null selects the build's default server. */
   serverUrl: string | null;
-  theme: 'dark' | 'light' | 'system';
+  theme: ThemeSetting;
   language: Language | 'system';
   isSoundEnabled: boolean;
   isPrinterEnabled: boolean;

@@ -68,10 +68,9 @@ export function EventEditorScreen({
           onPress={submitForm}
         />
       </ScreenFooter>
-      <DiscardGuard
-        hasChanges={isDirty && !isDeleted}
-        isSavedRef={isSavedRef}
-      />
+      {!isDeleted && (
+        <DiscardGuard hasChanges={isDirty} isSavedRef={isSavedRef} />
+      )}
     </Screen>
   );
 }

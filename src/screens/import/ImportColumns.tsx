@@ -16,6 +16,7 @@ type ColumnUse = ImportField | 'ignored';
 
 interface ImportColumnsProps {
   columns: ImportColumn[];
+  isNameMissing: boolean;
   onChange(mapping: ColumnMapping): void;
 }
 
@@ -33,12 +34,15 @@ function reassignColumn(
   return mapping;
 }
 
-export function ImportColumns({ columns, onChange }: ImportColumnsProps) {
+export function ImportColumns({
+  columns,
+  isNameMissing,
+  onChange,
+}: ImportColumnsProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const usedColumns = columns.filter(column => column.field);
-  const visibleColumns =
-    isExpanded || usedColumns.length === 0 ? columns : usedColumns;
+  const visibleColumns = isExpanded || isNameMissing ? columns : usedColumns;
   const hiddenCount = columns.length - visibleColumns.length;
   const options: Option<ColumnUse>[] = [
     ...IMPORT_FIELDS.map(value => ({ value, label: t(`fields.${value}`) })),

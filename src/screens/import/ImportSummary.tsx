@@ -58,7 +58,11 @@ export function ImportSummary({ attendeeImport }: ImportSummaryProps) {
         />
       )}
       {columns && !isImported && (
-        <ImportColumns columns={columns} onChange={refreshPreview} />
+        <ImportColumns
+          columns={columns}
+          isNameMissing={problem?.reason === 'missing_name_column'}
+          onChange={refreshPreview}
+        />
       )}
     </View>
   );

@@ -11,16 +11,18 @@ import { SyncSection } from './SyncSection';
 
 interface SettingsContentProps {
   canPrint: boolean;
+  /** The open event's zone, if there is one. */
+  timeZone?: string;
 }
 
-export function SettingsContent({ canPrint }: SettingsContentProps) {
+export function SettingsContent({ canPrint, timeZone }: SettingsContentProps) {
   const { t } = useTranslation();
   const { appVersion } = useAdapters().deviceInfo;
   const { serverUrl } = useAccountServices();
   return (
     <ScrollView {...SCROLL_PROPS}>
       <AccountSection />
-      <SyncSection />
+      <SyncSection timeZone={timeZone} />
       <PreferencesSection />
       <PrinterSection canPrint={canPrint} />
       <SignOutButton />

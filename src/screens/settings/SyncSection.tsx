@@ -17,11 +17,15 @@ import { useAccountServices } from '../../hooks/use-services';
 import { useTimeFormatter } from '../../hooks/use-time-formatter';
 import { useStoreSelector } from '../../redux/hooks';
 
-export function SyncSection() {
+interface SyncSectionProps {
+  timeZone?: string;
+}
+
+export function SyncSection({ timeZone }: SyncSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { syncEngine } = useAccountServices();
-  const { formatTime } = useTimeFormatter();
+  const { formatTime } = useTimeFormatter(timeZone);
   const { runAction, isRunning } = useAsyncAction();
   const { isOnline, pendingCount, blockedCount, lastSyncAt } = useStoreSelector(
     state => state.sync,

@@ -1,4 +1,7 @@
-import type { EventDetails } from '../../../domain/schemas/event';
+import type {
+  CreateSessionRequest,
+  EventDetails,
+} from '../../../domain/schemas/event';
 import type { CollectionApi, EventApi } from '../api/event-api';
 import type { EventFormOutput } from './event-form';
 
@@ -32,6 +35,22 @@ async function saveItems<Item extends Identified>(
 }
 
 /**
+ * Deleting a ticket type also takes it out of its sessions. Until then a session
+ * keeps accepting it, so a refused deletion invalidates no ticket.
+ */
+function keepRemovedTicketTypes(
+  session: CreateSessionRequest,
+  stored: EventDetails,
+  removedIds: string[],
+): CreateSessionRequest {
+  const storedSession = stored.sessions.find(({ id }) => id === session.id);
+  const keptIds = removedIds.filter(id =>
+    storedSession?.ticketTypeIds.includes(id),
+  );
+  return { ...session, ticketTypeIds: [...session.ticketTypeIds, ...keptIds] };
+}
+
+/**
  * Makes the stored event equal `form`, and deletes the sessions and ticket types
  * in removedIds. It can be repeated after a failure. Deletions come last,
  * because the server can refuse them.
@@ -50,7 +69,10 @@ export async function saveEvent(
     ticketTypes,
     stored.ticketTypes,
   );
-  await saveItems(eventApi.sessions, eventId, sessions, stored.sessions);
+  const savedSessions = sessions.map(session =>
+    keepRemovedTicketTypes(session, stored, removedIds),
+  );
+  await saveItems(eventApi.sessions, eventId, savedSessions, stored.sessions);
 
   for (const collection of ['sessions', 'ticketTypes'] as const) {
     for (const { id } of stored[collection]) {
