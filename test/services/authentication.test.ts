@@ -87,6 +87,31 @@ test('stops the services of the first of two sign-ins', async () => {
   expect(syncEngine.isStopped()).toBe(true);
 });
 
+test('sends one request for two concurrent sign-ins', async () => {
+  const phone = await gate.signInPhone();
+  await phone.app.authService.signOut();
+  const loginCount = phone.getRequests('login').length;
+
+  await Promise.all([phone.signIn(gate.owner), phone.signIn(gate.owner)]);
+
+  expect(phone.getRequests('login')).toHaveLength(loginCount + 1);
+});
+
+test("signs the previous user out before it stores the next user's tokens", async () => {
+  const phone = await gate.signInPhone();
+  const { tokenStore } = phone.adapters;
+  const previousTokens = await tokenStore.getTokens();
+  const tokensAtSignOut = new Promise(resolve =>
+    phone.app.authService.once('signedOut', () =>
+      resolve(tokenStore.getTokens()),
+    ),
+  );
+
+  await phone.signIn(gate.owner);
+
+  expect(await tokensAtSignOut).toEqual(previousTokens);
+});
+
 test('revokes the login on the server at sign-out', async () => {
   const phone = await gate.signInPhone();
   const { syncApi } = phone.account;

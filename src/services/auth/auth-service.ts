@@ -24,6 +24,7 @@ interface AuthEvents {
 /** Signs a user in and out, and owns that user's services. */
 export class AuthService extends EventEmitter<AuthEvents> {
   private accountServices: AccountServices | null = null;
+  private pendingLogin: Promise<void> | null = null;
 
   constructor(private readonly dependencies: AccountDependencies) {
     super();
@@ -34,11 +35,11 @@ export class AuthService extends EventEmitter<AuthEvents> {
   }
 
   signIn(serverUrl: string, request: LoginRequest): Promise<void> {
-    return this.requestLogin(serverUrl, '/auth/login', request);
+    return this.startLogin(serverUrl, '/auth/login', request);
   }
 
   acceptInvite(serverUrl: string, request: AcceptInviteRequest): Promise<void> {
-    return this.requestLogin(serverUrl, '/auth/accept-invite', request);
+    return this.startLogin(serverUrl, '/auth/accept-invite', request);
   }
 
   /** Restores the stored account without the network, or completes an interrupted sign-out. */
@@ -58,15 +59,26 @@ export class AuthService extends EventEmitter<AuthEvents> {
     return this.clearAccount('requested');
   }
 
+  /** A call during another login shares its result, so two logins never overlap. */
+  private startLogin(serverUrl: string, path: string, body: object) {
+    this.pendingLogin ??= this.requestLogin(serverUrl, path, body).finally(
+      () => {
+        this.pendingLogin = null;
+      },
+    );
+    return this.pendingLogin;
+  }
+
   private async requestLogin(serverUrl: string, path: string, body: object) {
     const { httpAdapter, tokenStore } = this.dependencies;
     const client = createHttpClient(httpAdapter, serverUrl);
     const { data } = await client.post<LoginResponse>(path, body);
     const { accessToken, refreshToken, user } = data;
-    await tokenStore.setTokens({ accessToken, refreshToken });
     if (this.accountServices) {
-      this.stopAccount('requested');
+      // A restart must never pair the previous account with the new tokens.
+      await this.signOut();
     }
+    await tokenStore.setTokens({ accessToken, refreshToken });
     // A sign-out that hit a storage error has left the previous user's caches.
     this.deleteCaches();
     this.startAccount({ serverUrl, user }, { accessToken, refreshToken });
@@ -90,17 +102,13 @@ export class AuthService extends EventEmitter<AuthEvents> {
     services.syncEngine.syncNow();
   }
 
-  private stopAccount(reason: SignOutReason): void {
-    this.accountServices?.syncEngine.stopSync();
-    this.accountServices = null;
-    this.emit('signedOut', reason);
-  }
-
   private async clearAccount(reason: SignOutReason): Promise<void> {
-    const queue = this.accountServices?.queue;
-    this.stopAccount(reason);
+    const services = this.accountServices;
+    this.accountServices = null;
+    services?.syncEngine.stopSync();
+    this.emit('signedOut', reason);
     try {
-      this.deleteCaches(queue);
+      this.deleteCaches(services?.queue);
     } finally {
       await this.dependencies.tokenStore.clearTokens();
     }
