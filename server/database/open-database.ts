@@ -4,6 +4,9 @@ import Sqlite, { type Database } from 'better-sqlite3';
 import { wrapError } from '../operator-error';
 import { migrateDatabase } from './migrations';
 
+/** With the default 16 MB, a snapshot page costs more at 500,000 tickets than at 50,000. */
+const PAGE_CACHE_KIB = 128 * 1024;
+
 /** Creates the directory of filePath, and an empty file that only the current user can read. */
 export function createPrivateFile(filePath: string): void {
   mkdirSync(path.dirname(filePath), { recursive: true });
@@ -22,6 +25,7 @@ export function openDatabase(databasePath: string): Database {
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
     database.pragma('temp_store = MEMORY');
+    database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
     migrateDatabase(database);
     return database;
   } catch (error) {

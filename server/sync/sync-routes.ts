@@ -23,7 +23,7 @@ function createPollSignal(
   response: Response,
   timeoutSeconds: number,
 ): AbortSignal {
-  if (timeoutSeconds === 0) {
+  if (timeoutSeconds === 0 || response.closed) {
     return AbortSignal.abort();
   }
   const controller = new AbortController();
