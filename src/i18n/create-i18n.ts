@@ -23,6 +23,17 @@ export function getDeviceLanguage(deviceInfo: DeviceInfo): string {
   );
 }
 
+const numberFormatsByLanguage: Record<string, Intl.NumberFormat> = {};
+
+/**
+ * Replaces i18next's formatter, whose cache key includes the formatted value:
+ * it would create and retain a native Intl.NumberFormat for every count.
+ */
+function formatNumber(value: number, language = 'en'): string {
+  numberFormatsByLanguage[language] ??= new Intl.NumberFormat(language);
+  return numberFormatsByLanguage[language].format(value);
+}
+
 export function createI18n(language: string): I18n {
   const i18n = createInstance();
   i18n.init({
@@ -33,5 +44,6 @@ export function createI18n(language: string): I18n {
     // React Native renders strings as text, so HTML escaping would show as entities.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('number', formatNumber);
   return i18n;
 }

@@ -21,7 +21,8 @@ export function createTimeFormatter(
 
   function formatDate(timestamp: string): string {
     const zonedTime = toZonedTime(timestamp);
-    const date = zonedTime.clone().utc(true).toDate();
+    // i18next retains one Intl.DateTimeFormat for each distinct `date`.
+    const date = zonedTime.clone().utc(true).startOf('day').toDate();
     return zonedTime.isSame(getTimeMs(), 'year')
       ? t('time.date', { date })
       : t('time.dateWithYear', { date });
