@@ -133,3 +133,14 @@ test('a deleted attendee leaves the search results', async () => {
     await waitForSync(scenario, () => screen.getByText('No matches')),
   ).toBeOnTheScreen();
 });
+
+test('saving a cancelled ticket returns to Attendee Detail without offering to share it', async () => {
+  const scenario = await createScenario();
+  await scenario.updateTicket({ ticketStatus: 'cancelled' });
+  await editAttendee(scenario);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('History')).toBeOnTheScreen();
+  expect(screen.queryByText('Share ticket')).not.toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
-  /** The screen sets this to true before it navigates away after a save. */
+  /** From useFormExit. While it is true, leaving needs no confirmation. */
   isSavedRef: RefObject<boolean>;
 }
 

@@ -58,7 +58,9 @@ export function AttendeeActions({ ticket, session }: AttendeeActionsProps) {
       event.id,
       ticket.attendee.id,
     );
-    navigation.navigate('Ticket', { ticket: issuedTicket });
+    if (navigation.isFocused()) {
+      navigation.navigate('Ticket', { ticket: issuedTicket });
+    }
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import {
@@ -16,6 +16,7 @@ import { DiscardGuard } from '../../components/modals/DiscardGuard';
 import { useActiveSession } from '../../hooks/use-active-session';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useEvent } from '../../hooks/use-event-view';
+import { useFormExit } from '../../hooks/use-form-exit';
 import { useManualAction } from '../../hooks/use-manual-action';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useAccountServices } from '../../hooks/use-services';
@@ -35,7 +36,7 @@ export function AttendeeEditorScreen({
   const runManualAction = useManualAction();
   const { runAction, isRunning, failureCode } = useAsyncAction();
   const [attendeeId] = useState(() => ticket?.attendee.id ?? generateUuid());
-  const isSavedRef = useRef(false);
+  const { exitForm, isSavedRef } = useFormExit();
   const form = useSchemaForm(attendeeFieldsSchema, {
     name: ticket?.attendee.name ?? '',
     email: ticket?.attendee.email ?? '',
@@ -69,16 +70,18 @@ export function AttendeeEditorScreen({
             action: 'in',
           });
         }
-        isSavedRef.current = true;
-        navigation.replace('Ticket', { ticket: savedTicket });
+        exitForm(() =>
+          savedTicket.status === 'active'
+            ? navigation.replace('Ticket', { ticket: savedTicket })
+            : navigation.goBack(),
+        );
       }),
     );
   }
 
   function closeDeletedAttendee() {
-    isSavedRef.current = true;
     // Also closes Attendee Detail, which opened this editor.
-    navigation.pop(2);
+    exitForm(() => navigation.pop(2));
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -11,6 +10,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { SCROLL_PROPS } from '../../components/layout/scroll-props';
 import { DiscardGuard } from '../../components/modals/DiscardGuard';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import { useFormExit } from '../../hooks/use-form-exit';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreSelector } from '../../redux/hooks';
 import { selectEventSummary } from '../../redux/slices/account-slice';
@@ -20,24 +20,20 @@ import { SessionsEditor } from './SessionsEditor';
 import { TicketTypesEditor } from './TicketTypesEditor';
 import { useEventEditor } from './use-event-editor';
 
-export function EventEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'EventEditor'>) {
+export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
   const { t } = useTranslation();
   const { orgId, eventId } = route.params;
   const event = useStoreSelector(state => selectEventSummary(state, eventId));
   const { form, saveForm, markRemoved } = useEventEditor(orgId, event);
   const { runAction, isRunning, failureCode } = useAsyncAction();
-  const isSavedRef = useRef(false);
+  const { exitForm, isSavedRef } = useFormExit();
   const { errors, isDirty } = form.formState;
   const isDeleted = eventId !== undefined && !event;
 
   const submitForm = form.handleSubmit(values =>
     runAction(async () => {
       await saveForm(values);
-      isSavedRef.current = true;
-      navigation.goBack();
+      exitForm();
     }),
   );
 

@@ -9,15 +9,16 @@ import { FormPasswordField } from '../../components/inputs/FormPasswordField';
 import { Screen } from '../../components/layout/Screen';
 import { SCROLL_PROPS } from '../../components/layout/scroll-props';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import { useFormExit } from '../../hooks/use-form-exit';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useAccountServices } from '../../hooks/use-services';
 import { useToast } from '../../hooks/use-toast';
-import type { ScreenProps } from '../../navigation/routes';
 
-export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
+export function PasswordScreen() {
   const { t } = useTranslation();
   const { accountApi } = useAccountServices();
   const showToast = useToast();
+  const { exitForm } = useFormExit();
   const { runAction, isRunning, failureCode } = useAsyncAction();
   const { control, handleSubmit, setFocus } = useSchemaForm(
     changePasswordSchema,
@@ -28,7 +29,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
     runAction(async () => {
       await accountApi.changePassword(request);
       showToast(t('password.changed'));
-      navigation.goBack();
+      exitForm();
     }),
   );
 

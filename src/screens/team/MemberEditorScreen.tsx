@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Membership } from '../../../domain/schemas/team';
@@ -14,6 +14,7 @@ import { DiscardGuard } from '../../components/modals/DiscardGuard';
 import { IconText } from '../../components/texts/IconText';
 import { MailIcon } from '../../constants/icons';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import { useFormExit } from '../../hooks/use-form-exit';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useAccountServices } from '../../hooks/use-services';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,16 +41,11 @@ export function MemberEditorScreen({
     ) ?? [];
   const { runAction, isRunning, failureCode } = useAsyncAction();
   const [membershipId] = useState(() => member?.id ?? generateUuid());
-  const isSavedRef = useRef(false);
+  const { exitForm, isSavedRef } = useFormExit();
   const { control, handleSubmit, formState } = useSchemaForm(
     memberFormSchema,
     buildMemberForm(member, events),
   );
-
-  function closeEditor() {
-    isSavedRef.current = true;
-    navigation.goBack();
-  }
 
   const issueInvite = handleSubmit(values =>
     runAction(async () => {
@@ -58,8 +54,7 @@ export function MemberEditorScreen({
         id: membershipId,
         inviteEmail: values.inviteEmail,
       });
-      isSavedRef.current = true;
-      navigation.replace('Invite', invite);
+      exitForm(() => navigation.replace('Invite', invite));
     }),
   );
 
@@ -70,7 +65,7 @@ export function MemberEditorScreen({
           editedMember,
           convertFormToAssignment(values, events),
         );
-        closeEditor();
+        exitForm();
       }),
     );
   }
@@ -95,9 +90,7 @@ export function MemberEditorScreen({
           />
         )}
         <AssignmentFields control={control} events={events} />
-        {member && (
-          <RevokeMemberButton member={member} onRevoked={closeEditor} />
-        )}
+        {member && <RevokeMemberButton member={member} onRevoked={exitForm} />}
       </ScrollView>
       <ScreenFooter>
         <FailureNotice failureCode={failureCode} />
