@@ -23,12 +23,16 @@ import {
 } from '../../redux/slices/account-slice';
 import { EventCard } from './EventCard';
 import { EventListEmptyState } from './EventListEmptyState';
+import { RevocationCard } from './RevocationCard';
 
 export function EventListScreen({ navigation }: ScreenProps<'EventList'>) {
   const { t } = useTranslation();
   const { syncEngine } = useAccountServices();
   const eventList = useStoreSelector(selectEventList);
   const orgId = useStoreSelector(selectOwnedOrgId);
+  const revokedEventName = useStoreSelector(
+    state => state.notices.revokedEventName,
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -55,6 +59,11 @@ export function EventListScreen({ navigation }: ScreenProps<'EventList'>) {
         data={eventList?.events}
         refreshControl={
           <PullToRefresh onRefresh={() => syncEngine.syncNow()} />
+        }
+        ListHeaderComponent={
+          revokedEventName === null ? null : (
+            <RevocationCard eventName={revokedEventName} />
+          )
         }
         ListEmptyComponent={EventListEmptyState}
         renderItem={({ item }) => (
