@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePermission } from '../hooks/use-event-view';
 import { AttendeeDetailScreen } from '../screens/attendees/AttendeeDetailScreen';
 import { AttendeeEditorScreen } from '../screens/attendees/AttendeeEditorScreen';
 import { AttendeesScreen } from '../screens/attendees/AttendeesScreen';
@@ -13,7 +14,10 @@ import type { EventRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<EventRoutes>();
 
+/** A screen that depends on a permission closes when the user is demoted. */
 export function EventNavigator() {
+  const canPrintBadge = usePermission('printBadge');
+  const canViewDashboard = usePermission('viewDashboard');
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="EventTabs" component={EventTabs} />
@@ -22,8 +26,10 @@ export function EventNavigator() {
         component={SessionAttendeesScreen}
       />
       <Stack.Screen name="AttendeeDetail" component={AttendeeDetailScreen} />
-      <Stack.Screen name="Badge" component={BadgeScreen} />
-      <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+      {canPrintBadge && <Stack.Screen name="Badge" component={BadgeScreen} />}
+      {canViewDashboard && (
+        <Stack.Screen name="Conflicts" component={ConflictsScreen} />
+      )}
       <Stack.Screen name="ManageEvent" component={ManageEventScreen} />
       <Stack.Screen name="Attendees" component={AttendeesScreen} />
       <Stack.Screen name="AttendeeEditor" component={AttendeeEditorScreen} />

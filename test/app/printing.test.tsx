@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { type Role } from '../../domain/permissions';
-import { openScanner } from './support/launch-app';
+import { openScanner, waitForSync } from './support/launch-app';
 import { createScenario } from './support/scenario';
 import {
   getOverlay,
@@ -45,6 +45,21 @@ test('"Print badge" prints the four fields and shows the badge', async () => {
     qrPayload: ticket.qrPayload,
   });
   expect(screen.getByLabelText('QR code')).toBeOnTheScreen();
+});
+
+test('a demotion to volunteer closes the badge', async () => {
+  const scenario = await openHandheld();
+  await openAttendee('Ada Lovelace');
+  await pressButton('Print badge');
+
+  await scenario.reassignUser({
+    role: 'volunteer',
+    eventIds: [scenario.event.id],
+  });
+
+  await waitForSync(scenario, () =>
+    expect(screen.queryByLabelText('QR code')).not.toBeOnTheScreen(),
+  );
 });
 
 test('"Test print" prints one badge', async () => {
