@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   openScanner,
   openSessionPicker,
   waitForSync,
@@ -88,6 +89,30 @@ describe("a session's attendee list", () => {
 
     expect(await screen.findByText(/^1 attendee/)).toBeOnTheScreen();
     expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  });
+
+  describe('under "Not yet", after a check-in', () => {
+    beforeEach(async () => {
+      await scenario.createGuests(1);
+      await openSessionPicker(scenario);
+      await pressButton(/^Attendees of Main hall/);
+      await chooseOption('Not yet');
+      await pressButton('Check in Ada Lovelace');
+    });
+
+    test('a double tap does not check in the next row', async () => {
+      await pressButton('Check in Guest 1');
+
+      expect(screen.getByText('Guest 1')).toBeOnTheScreen();
+    });
+
+    test('a later tap checks in the next row', async () => {
+      await advanceTime(scenario, 400);
+
+      await pressButton('Check in Guest 1');
+
+      expect(screen.getByText('Guest 1 is checked in')).toBeOnTheScreen();
+    });
   });
 
   test('does not change the session that the gate scans for', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Session } from '../../../domain/schemas/event';
@@ -7,12 +7,12 @@ import { SearchField } from '../../components/inputs/SearchField';
 import { ListItem } from '../../components/layout/ListItem';
 import { LIST_PROPS } from '../../components/layout/scroll-props';
 import { useEventView } from '../../hooks/use-event-view';
-import { useManualAction } from '../../hooks/use-manual-action';
 import type { TicketSummary } from '../../services/cache/ticket-index';
 import { SPACING } from '../../themes/theme';
 import { AttendeeListStatus } from './AttendeeListStatus';
 import { AttendeeRow } from './AttendeeRow';
 import { SelectionBar } from './SelectionBar';
+import { useRowCheckIn } from './use-row-check-in';
 import { useTicketSelection } from './use-ticket-selection';
 
 interface AttendeeListProps {
@@ -36,7 +36,8 @@ export function AttendeeList({
 }: AttendeeListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runManualAction = useManualAction();
+  const checkInTicket = useRowCheckIn();
+  const listRef = useRef<FlatList<TicketSummary>>(null);
   const isIndexReady = useEventView(view => view.isIndexReady());
   const selection = useTicketSelection();
   const { isSelecting, codeHashes, toggleTicket } = selection;
@@ -47,6 +48,11 @@ export function AttendeeList({
       navigation.navigate('AttendeeDetail', { codeHash, sessionId }),
     [navigation, sessionId],
   );
+
+  function changeQuery(newQuery: string) {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    onChangeQuery(newQuery);
+  }
 
   function renderRow({ item: { codeHash } }: { item: TicketSummary }) {
     return (
@@ -61,7 +67,7 @@ export function AttendeeList({
               ? toggleTicket
               : undefined
           }
-          onCheckIn={runManualAction}
+          onCheckIn={checkInTicket}
         />
       </ListItem>
     );
@@ -73,11 +79,12 @@ export function AttendeeList({
         <SearchField
           placeholder={t('search.placeholder')}
           query={query}
-          onChangeQuery={onChangeQuery}
+          onChangeQuery={changeQuery}
         />
         {filterControl}
       </View>
       <FlatList
+        ref={listRef}
         {...LIST_PROPS}
         data={tickets}
         keyExtractor={ticket => ticket.codeHash}
