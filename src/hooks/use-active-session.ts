@@ -3,10 +3,12 @@ import type { Session } from '../../domain/schemas/event';
 import { useStoreSelector } from '../redux/hooks';
 import { useEvent } from './use-event-view';
 
-/** Provides the function that opens the session switcher sheet. */
-export const SessionSwitcherContext = createContext(() => {});
+export const SessionSwitcherContext = createContext({
+  isSwitcherOpen: false,
+  openSwitcher: () => {},
+});
 
-export function useSessionSwitcher(): () => void {
+export function useSessionSwitcher() {
   return useContext(SessionSwitcherContext);
 }
 

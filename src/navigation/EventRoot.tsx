@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SessionSwitcherSheet } from '../components/modals/SessionSwitcherSheet';
 import { SessionSwitcherContext } from '../hooks/use-active-session';
@@ -19,10 +19,16 @@ export function EventRoot({ navigation, route }: ScreenProps<'Event'>) {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
 
   const closeSwitcher = useCallback(() => setIsSwitcherOpen(false), []);
-  const openSwitcher = useCallback(() => {
-    Keyboard.dismiss();
-    setIsSwitcherOpen(true);
-  }, []);
+  const sessionSwitcher = useMemo(
+    () => ({
+      isSwitcherOpen,
+      openSwitcher() {
+        Keyboard.dismiss();
+        setIsSwitcherOpen(true);
+      },
+    }),
+    [isSwitcherOpen],
+  );
 
   useEffect(() => {
     if (!hasAccess) {
@@ -35,7 +41,7 @@ export function EventRoot({ navigation, route }: ScreenProps<'Event'>) {
   }
   return (
     <EventServicesContext value={eventServices}>
-      <SessionSwitcherContext value={openSwitcher}>
+      <SessionSwitcherContext value={sessionSwitcher}>
         <View
           aria-hidden={isSwitcherOpen}
           collapsable={false}

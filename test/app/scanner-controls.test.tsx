@@ -86,6 +86,16 @@ describe('camera', () => {
     expect(screen.getByTestId('camera')).toHaveProp('isActive', false);
   });
 
+  test('stops while the session switcher is open', async () => {
+    await openScanner(scenario);
+
+    await pressButton(/^Switch session/);
+
+    expect(
+      screen.getByTestId('camera', { includeHiddenElements: true }),
+    ).toHaveProp('isActive', false);
+  });
+
   test('keeps the screen awake only on the Scanner', async () => {
     await openScanner(scenario);
 

@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 
 export function NoSessionState() {
   const { t } = useTranslation();
-  const openSwitcher = useSessionSwitcher();
+  const { openSwitcher } = useSessionSwitcher();
   return (
     <ScrollView {...SCROLL_PROPS}>
       <EmptyState

@@ -23,7 +23,7 @@ export function SessionButton({
 }: SessionButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const openSwitcher = useSessionSwitcher();
+  const { openSwitcher } = useSessionSwitcher();
   const sessionName = session?.name ?? t('sessions.choose');
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../../domain/schemas/event';
+import { useSessionSwitcher } from '../../hooks/use-active-session';
 import { useCameraPermission } from '../../hooks/use-camera-permission';
 import { useIsVisible } from '../../hooks/use-is-visible';
 import { useAdapters, useEventServices } from '../../hooks/use-services';
@@ -24,6 +25,9 @@ export function SessionScanner({ session }: SessionScannerProps) {
   const { scanner, gateLocationRecorder } = useEventServices();
   const permission = useCameraPermission();
   const isVisible = useIsVisible();
+  const { isSwitcherOpen } = useSessionSwitcher();
+  // Behind the switcher, the camera would scan for the session that the user is leaving.
+  const isCameraActive = isVisible && !isSwitcherOpen;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const hasCamera = permission === 'granted' && !hasCameraFailed;
@@ -55,7 +59,7 @@ export function SessionScanner({ session }: SessionScannerProps) {
         {hasCamera && (
           <View style={[StyleSheet.absoluteFill, styles.camera]}>
             <camera.CameraView
-              isActive={isVisible}
+              isActive={isCameraActive}
               isTorchOn={isTorchOn}
               onCodeScanned={text =>
                 scanner.handleCode(text, 'camera', session)
