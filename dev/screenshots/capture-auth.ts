@@ -1,4 +1,5 @@
 import { formatInviteLink } from '../../domain/invite-link';
+import { STORAGE_FORMAT_VERSION } from '../../src/services/storage/storage-format';
 import { DEMO_LOGINS } from '../demo-logins';
 import type { PreviewPhone } from './preview-phone';
 
@@ -33,4 +34,15 @@ export async function captureJoin(phone: PreviewPhone) {
   await phone.pressButton(t('common.continue'));
   await phone.captureScreen('join-form');
   await phone.pressBack();
+}
+
+/** Restarts the app on storage from a newer version. The phone is unusable afterwards. */
+export async function captureStartupFailure(phone: PreviewPhone) {
+  await phone.page.evaluate(
+    version => sessionStorage.setItem('store:durable:format:version', version),
+    String(STORAGE_FORMAT_VERSION + 1),
+  );
+  await phone.pressControl('Restart app');
+  await phone.getByText(phone.t('fatalError.title')).waitFor();
+  await phone.captureScreen('startup-failure');
 }

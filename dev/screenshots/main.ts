@@ -7,7 +7,11 @@ import { DEMO_LOGINS, type DemoLogin } from '../demo-logins';
 import { launchBrowser } from '../launch-browser';
 import { launchDev } from '../launch-dev';
 import { PROJECT_ROOT } from '../project-root';
-import { captureJoin, captureSignIn } from './capture-auth';
+import {
+  captureJoin,
+  captureSignIn,
+  captureStartupFailure,
+} from './capture-auth';
 import {
   captureCameraDenied,
   captureFirstDownload,
@@ -88,6 +92,7 @@ async function captureNewOwner(phone: PreviewPhone) {
   await phone.signIn(DEMO_LOGINS.newOwner);
   await captureEventEditor(phone);
   await captureImport(phone);
+  await captureStartupFailure(phone);
 }
 
 async function captureVariant(variant: Variant) {

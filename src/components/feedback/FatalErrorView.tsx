@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StatusBar } from 'react-native';
 import { TriangleAlertIcon } from '../../constants/icons';
 import { PillButton } from '../buttons/PillButton';
 import { Screen } from '../layout/Screen';
@@ -11,10 +11,12 @@ interface FatalErrorViewProps {
   onRetry(): void;
 }
 
+/** Always dark, because it renders outside the store that holds the theme setting. */
 export function FatalErrorView({ cause, onRetry }: FatalErrorViewProps) {
   const { t } = useTranslation();
   return (
     <Screen>
+      <StatusBar barStyle="light-content" />
       <ScrollView {...SCROLL_PROPS}>
         <EmptyState
           Icon={TriangleAlertIcon}
