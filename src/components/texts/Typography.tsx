@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '../../hooks/use-colors';
 
-export type TextTone = 'text' | 'secondaryText' | 'accentText' | 'errorText';
+type TextTone = 'text' | 'secondaryText' | 'accentText' | 'errorText';
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof variants;

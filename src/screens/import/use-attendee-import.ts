@@ -17,7 +17,7 @@ interface ImportSource {
   columns?: ColumnMapping;
 }
 
-export type FileProblem = Pick<InvalidCsvErrorBody, 'columns' | 'rowNumber'> & {
+type FileProblem = Pick<InvalidCsvErrorBody, 'columns' | 'rowNumber'> & {
   reason: InvalidCsvErrorBody['reason'] | 'too_large' | 'unreadable';
 };
 

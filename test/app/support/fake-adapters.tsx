@@ -50,5 +50,3 @@ export function createFakeAdapters(clock: FakeClock, serverUrl: string) {
     vibrator: { playVibration: jest.fn() },
   } satisfies PlatformAdapters;
 }
-
-export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

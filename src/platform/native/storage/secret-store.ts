@@ -1,4 +1,4 @@
-export type SecretName = 'auth-tokens' | 'encryption-key';
+type SecretName = 'auth-tokens' | 'encryption-key';
 
 export interface SecretStore {
   /** Resolves to null if the secret is absent or can no longer be decrypted. */
