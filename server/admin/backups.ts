@@ -93,11 +93,10 @@ export function restoreDatabase(
   copyDatabase(inputPath, stagingPath);
   try {
     runAndClose(openDatabase(stagingPath), revokeCredentialsAndCursors);
-    const archivePath = hasCurrentDatabase
-      ? archiveDatabase(databasePath)
-      : null;
+    // Also without a database file: SQLite would apply its leftover WAL to the backup.
+    const archivePath = archiveDatabase(databasePath);
     renameSync(stagingPath, databasePath);
-    return archivePath;
+    return hasCurrentDatabase ? archivePath : null;
   } finally {
     rmSync(stagingPath, { force: true });
   }

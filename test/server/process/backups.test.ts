@@ -1,4 +1,10 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { createApiKey } from '../../../server/accounts/organizations';
 import { openDatabase } from '../../../server/database/open-database';
@@ -113,6 +119,20 @@ test('restore replaces a corrupt database', async () => {
   await runRestore();
 
   expect(listAttendeeNames(databasePath)).toEqual(['Ada Lovelace']);
+});
+
+test('restore ignores the write-ahead log of a removed database file', async () => {
+  const { databasePath, server, owner, event, runBackup, runRestore } =
+    await startBackupScenario();
+  await createAttendee(owner, event, { name: 'Before' });
+  await runBackup();
+  await createAttendee(owner, event, { name: 'After' });
+  await server.stop('SIGKILL');
+  rmSync(databasePath);
+
+  await runRestore();
+
+  expect(listAttendeeNames(databasePath)).toEqual(['Before']);
 });
 
 test('restore refuses to run beside the server', async () => {
