@@ -26,14 +26,14 @@ export function createTicketPageRouter({ database }: ServerContext): Router {
     }
   });
 
-  router.get('/tickets/:code/qr.png', async (request, response) => {
+  router.get('/tickets/:code/qr.png', (request, response) => {
     const ticket = findPublicTicket(database, request.params.code);
     if (ticket?.status !== 'active') {
       throw new ApiError('not_found', 'No active ticket has this code');
     }
     // Webmail embeds the image from another origin.
     response.set('Cross-Origin-Resource-Policy', 'cross-origin');
-    response.type('png').send(await renderQrPng(ticket));
+    response.type('png').send(renderQrPng(ticket));
   });
 
   return router;
