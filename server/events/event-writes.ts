@@ -27,7 +27,9 @@ function insertEvent(
        VALUES (@id, @orgId, @name, @startsAt, @endsAt, @venue, @timezone, @status)`,
     ).run({ ...event, status: event.status ?? 'draft' });
     ticketTypes.forEach(type => createTicketType(context, event.id, type));
-    sessions.forEach(session => createSession(context, event.id, session));
+    sessions.forEach((session, index) =>
+      createSession(context, event.id, session, `sessions.${index}.`),
+    );
   });
 }
 

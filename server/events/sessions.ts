@@ -69,7 +69,11 @@ export function getSession(
   return session;
 }
 
-function saveSession(context: ServerContext, session: Session): Session {
+function saveSession(
+  context: ServerContext,
+  session: Session,
+  fieldPathPrefix = '',
+): Session {
   const { database } = context;
   const { id, eventId } = session;
   changeEventDetails(context, eventId, () => {
@@ -84,7 +88,12 @@ function saveSession(context: ServerContext, session: Session): Session {
       'DELETE FROM session_ticket_types WHERE session_id = ?',
     ).run(id);
     for (const ticketTypeId of new Set(session.ticketTypeIds)) {
-      getReferencedTicketType(database, eventId, ticketTypeId, 'ticketTypeIds');
+      getReferencedTicketType(
+        database,
+        eventId,
+        ticketTypeId,
+        `${fieldPathPrefix}ticketTypeIds`,
+      );
       getStatement(
         database,
         'INSERT INTO session_ticket_types (session_id, ticket_type_id) VALUES (?, ?)',
@@ -94,10 +103,12 @@ function saveSession(context: ServerContext, session: Session): Session {
   return getSession(database, eventId, id);
 }
 
+/** fieldPathPrefix locates `request` in a larger body, as in `sessions.0.`. */
 export function createSession(
   context: ServerContext,
   eventId: string,
   request: CreateSessionRequest,
+  fieldPathPrefix?: string,
 ): Session {
   const storedSession = findSession(context.database, request.id);
   if (storedSession?.eventId === eventId) {
@@ -118,7 +129,7 @@ export function createSession(
       `An event has at most ${MAX_SESSION_COUNT} sessions`,
     );
   }
-  return saveSession(context, { ...request, eventId });
+  return saveSession(context, { ...request, eventId }, fieldPathPrefix);
 }
 
 export function updateSession(

@@ -84,7 +84,10 @@ test.each([
     { ticketTypes: [buildTicketType({ priceMinor: -1 })] },
   ],
   ['ticketTypes', { ticketTypes: [repeatedTicketType, repeatedTicketType] }],
-  ['ticketTypeIds', { sessions: [buildSession([{ id: randomUUID() }])] }],
+  [
+    'sessions.0.ticketTypeIds',
+    { sessions: [buildSession([{ id: randomUUID() }])] },
+  ],
 ])(
   'an invalid %s is named in the error (case %#)',
   async (fieldPath, overrides) => {
