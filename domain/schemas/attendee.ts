@@ -14,8 +14,20 @@ function createOptionalTextSchema(schema: z.ZodType<string, string>) {
     .nullish();
 }
 
+/** Returns false for text with only whitespace, control and zero-width characters. */
+export function hasVisibleCharacter(text: string): boolean {
+  return /[^\s\p{Cc}\p{Cf}]/u.test(text);
+}
+
 export const attendeeFieldsSchema = z.object({
-  name: z.string().trim().min(1).max(200),
+  name: z
+    .string()
+    .trim()
+    .min(1, { abort: true })
+    .max(200)
+    .refine(hasVisibleCharacter, {
+      error: 'name must have a visible character',
+    }),
   email: createOptionalTextSchema(emailSchema),
   phone: createOptionalTextSchema(z.string().max(100)),
   ticketTypeId: idSchema,

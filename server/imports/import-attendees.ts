@@ -47,7 +47,11 @@ function importRows(
   const ticketTypes = listTicketTypes(database, eventId);
   const findTicketType = createTicketTypeFinder(ticketTypes);
   const rows = attendeeRows.map(row => validateRow(row, findTicketType));
-  const storedTickets = listStoredTickets(database, eventId, findTicketType);
+  const storedTickets = listStoredTickets(
+    database,
+    eventId,
+    ticketTypes.length,
+  );
   const remainingCapacities = Object.fromEntries(
     ticketTypes.map(({ id }) => [id, getRemainingCapacity(database, id)]),
   );

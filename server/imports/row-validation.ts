@@ -1,4 +1,7 @@
-import { attendeeFieldsSchema } from '../../domain/schemas/attendee';
+import {
+  attendeeFieldsSchema,
+  hasVisibleCharacter,
+} from '../../domain/schemas/attendee';
 import type { TicketType } from '../../domain/schemas/event';
 import type { ImportSkipReason } from '../../domain/schemas/import';
 import type { NewTicket } from '../attendees/ticket-writes';
@@ -11,7 +14,7 @@ const textFieldsSchema = attendeeFieldsSchema.pick({
   orderRef: true,
 });
 
-export type TicketTypeFinder = (name: string) => TicketType | undefined;
+type TicketTypeFinder = (name: string) => TicketType | undefined;
 
 export interface ValidatedRow {
   rowNumber: number;
@@ -44,21 +47,14 @@ export function validateRow(
 ): ValidatedRow {
   const { name, email, phone, orderRef } = row;
   const ticketType = findTicketType(row.ticketTypeName);
-  const ticketTypeId = ticketType?.id ?? '';
-  const identityKey = getIdentityKey({
-    name,
-    email,
-    phone,
-    ticketTypeId,
-    orderRef,
-  });
+  const identityKey = getIdentityKey(row);
   return {
     rowNumber: row.rowNumber,
     identityKey,
     ticketTypeName: row.ticketTypeName,
     ticketCount: row.ticketCount ?? 1,
     ticket: {
-      ticketTypeId,
+      ticketTypeId: ticketType?.id ?? '',
       name,
       email: email || null,
       phone: phone || null,
@@ -77,7 +73,7 @@ function getSkipReason(
   if (row.isInactive) {
     return 'inactive_status';
   }
-  if (row.name === '') {
+  if (!hasVisibleCharacter(row.name)) {
     return 'missing_name';
   }
   if (!attendeeFieldsSchema.shape.email.safeParse(row.email).success) {

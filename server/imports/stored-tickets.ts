@@ -2,7 +2,6 @@ import type { Database } from 'better-sqlite3';
 import type { TicketStatus } from '../../domain/schemas/attendee';
 import { getStatement } from '../database/statements';
 import { listIdentityKeys } from './row-identity';
-import type { TicketTypeFinder } from './row-validation';
 
 export interface StoredTicket {
   id: string;
@@ -24,7 +23,7 @@ interface StoredTicketRow extends Omit<StoredTicket, 'identityKeys'> {
 export function listStoredTickets(
   database: Database,
   eventId: string,
-  findTicketType: TicketTypeFinder,
+  ticketTypeCount: number,
 ): StoredTicket[] {
   const rows = getStatement<StoredTicketRow>(
     database,
@@ -38,12 +37,11 @@ export function listStoredTickets(
   ).all(eventId);
 
   return rows.map(row => {
-    const { id, ticketTypeId, status, name, email, phone, orderRef } = row;
-    // Resolved by name, as for a CSV row: two ticket types can have one name.
-    const resolvedType = findTicketType(row.ticketTypeName)!;
+    const { id, ticketTypeId, status, email, orderRef, importKey } = row;
     const identityKeys = listIdentityKeys(
-      { name, email, phone, ticketTypeId: resolvedType.id, orderRef },
-      row.importKey,
+      row,
+      importKey,
+      ticketTypeCount === 1,
     );
     return { id, ticketTypeId, status, email, orderRef, identityKeys };
   });

@@ -35,6 +35,18 @@ test('a missing order gets a generated reference and the price of the ticket typ
   });
 });
 
+test('refuses a name without a visible character', async () => {
+  const { owner, event } = await startScenario();
+
+  const { body } = await owner.request(
+    'POST',
+    `/events/${event.id}/attendees`,
+    buildAttendee(event, { name: '\u200B' }),
+  );
+
+  expect(body.error.fields).toHaveProperty('name');
+});
+
 test('stores the given fields as text, and an amount of 0', async () => {
   const { owner, event } = await startScenario();
   const fields = {

@@ -1,4 +1,5 @@
-import { createAttendee } from '../../support/server-fixtures';
+import { getSuccessBody } from '../../support/api-client';
+import { buildTicketType, createAttendee } from '../../support/server-fixtures';
 import { setUpEventFactory } from './import-fixtures';
 
 const createEmptyEvent = setUpEventFactory();
@@ -80,6 +81,21 @@ describe('row identity', () => {
     expect(await importRows('John,,,VIP')).toMatchObject({ importedCount: 0 });
   });
 
+  test.each([
+    ['Ada', 'Ada,,,General'],
+    ['Ada,,,General', 'Ada'],
+  ])(
+    'matches %j with %j in an event with one ticket type',
+    async (firstRow, secondRow) => {
+      const { importRows } = await createEmptyEvent({
+        ticketTypes: [buildTicketType()],
+      });
+      await importRows(firstRow);
+
+      expect(await importRows(secondRow)).toMatchObject({ unchangedCount: 1 });
+    },
+  );
+
   test('distinguishes names that differ in the position of a space', async () => {
     const { importRows } = await createEventWithRows('Ann Abel,,,VIP');
 
@@ -103,6 +119,58 @@ describe('row identity', () => {
     await importRows('Ada,,,VIP');
 
     expect(listStatuses()).toEqual(['active', 'active']);
+  });
+});
+
+describe('after a change of ticket types', () => {
+  async function createEventWithRenamedType() {
+    const fixture = await createEventWithRows(LEE_ROW);
+    const { owner, event } = fixture;
+    const typePath = `/events/${event.id}/ticket-types/${event.ticketTypes[0].id}`;
+    await getSuccessBody(
+      owner.request('PATCH', typePath, { name: 'Standard' }),
+    );
+    return fixture;
+  }
+
+  function addTicketType({ owner, event }, name: string) {
+    return getSuccessBody(
+      owner.request(
+        'POST',
+        `/events/${event.id}/ticket-types`,
+        buildTicketType({ name }),
+      ),
+    );
+  }
+
+  test('a refund under the old name of a type cancels the ticket', async () => {
+    const { importRows, listStatuses } = await createEventWithRenamedType();
+
+    await importRows(REFUNDED_LEE_ROW);
+
+    expect(listStatuses()).toEqual(['cancelled']);
+  });
+
+  test('the same file adds nothing to a new type with the old name', async () => {
+    const fixture = await createEventWithRenamedType();
+    await addTicketType(fixture, 'General');
+
+    expect(await fixture.importRows(LEE_ROW)).toMatchObject({
+      importedCount: 0,
+      unchangedCount: 1,
+    });
+  });
+
+  test('a refund without a type cancels a ticket imported without one', async () => {
+    const fixture = await createEmptyEvent({
+      ticketTypes: [buildTicketType()],
+    });
+    await fixture.importRows('Ada');
+    await addTicketType(fixture, 'Crew');
+
+    await fixture.importRows('Ada,,,,,refunded');
+
+    expect(fixture.listStatuses()).toEqual(['cancelled']);
   });
 });
 
