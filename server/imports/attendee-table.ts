@@ -2,7 +2,7 @@ import { MAX_IMPORT_TICKET_COUNT } from '../../domain/limits';
 import { emailSchema } from '../../domain/schemas/common';
 import { MAX_IMPORT_COLUMN_COUNT } from '../../domain/schemas/import';
 import { type CsvRow, parseCsvRows } from './csv-rows';
-import { recognizeHeader } from './header-recognition';
+import { isExplicitNameHeader, recognizeHeader } from './header-recognition';
 import { createInvalidCsvError, createTooLargeError } from './import-errors';
 
 /** The comma is last, so that a one-column file keeps `Okafor, Ada` whole. */
@@ -41,7 +41,7 @@ export function parseAttendeeTable(text: string): AttendeeTable {
     throw createTooLargeError(MAX_IMPORT_TICKET_COUNT, 'tickets');
   }
   return {
-    headers: headers.map(header => header.trim()),
+    headers,
     rows: dataRows.filter(row => !isRepeatedHeaderRow(row, headers)),
   };
 }
@@ -59,7 +59,7 @@ function assertQuotesClosed(rows: CsvRow[]): void {
 
 /** Lists that were pasted together have the header row more than once. */
 function isRepeatedHeaderRow({ cells }: CsvRow, headers: string[]): boolean {
-  return cells.every((cell, index) => cell === headers[index]);
+  return cells.every((cell, index) => cell.trim() === headers[index]);
 }
 
 /** Returns the layout of the delimiter that yields the most recognized fields. */
@@ -80,7 +80,7 @@ function readLayout(preview: string, delimiter: string): Layout {
   const hasHeaderRow = !hasEmailAddress(cells);
   return {
     delimiter,
-    headers: hasHeaderRow ? cells : cells.map(() => ''),
+    headers: cells.map(cell => (hasHeaderRow ? cell.trim() : '')),
     headerRowNumber: hasHeaderRow ? rowNumber : 0,
     recognizedFieldCount: countRecognizedFields(cells),
   };
@@ -89,16 +89,32 @@ function readLayout(preview: string, delimiter: string): Layout {
 function findRecognizedHeaderRow(rows: CsvRow[]): CsvRow | undefined {
   const fieldCounts = rows.map(row => countRecognizedFields(row.cells));
   const maxFieldCount = Math.max(...fieldCounts);
-  return maxFieldCount > 0
-    ? rows[fieldCounts.indexOf(maxFieldCount)]
-    : undefined;
+  const tiedRows = rows.filter(
+    (_, index) => fieldCounts[index] === maxFieldCount,
+  );
+  return maxFieldCount > 0 ? selectHeaderRow(tiedRows, rows) : undefined;
+}
+
+/**
+ * A title such as `Guest names` has as many recognized fields as the header row
+ * `Name,Company`. The title has fewer values, or is directly above the header row.
+ */
+function selectHeaderRow(tiedRows: CsvRow[], rows: CsvRow[]): CsvRow {
+  const nameRows = tiedRows.filter(row => row.cells.some(isExplicitNameHeader));
+  const maxValueCount = Math.max(...nameRows.map(countValues));
+  const widestRows = nameRows.filter(row => countValues(row) === maxValueCount);
+  const isTitleRow = (row: CsvRow) =>
+    widestRows.includes(rows[rows.indexOf(row) + 1]);
+  return widestRows.find(row => !isTitleRow(row)) ?? tiedRows[0];
+}
+
+function countValues({ cells }: CsvRow): number {
+  return cells.filter(cell => cell.trim() !== '').length;
 }
 
 /** Skips title rows, which have one value where most rows have several. */
 function findFirstTableRow(rows: CsvRow[]): CsvRow | undefined {
-  const multiValueRows = rows.filter(
-    row => row.cells.filter(cell => cell.trim() !== '').length > 1,
-  );
+  const multiValueRows = rows.filter(row => countValues(row) > 1);
   return multiValueRows.length > rows.length / 2 ? multiValueRows[0] : rows[0];
 }
 

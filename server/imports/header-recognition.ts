@@ -49,6 +49,14 @@ function recognizeHeaderWithRemark(header: string): HeaderMatch | undefined {
   return match && { ...match, termIndex: Number.MAX_SAFE_INTEGER };
 }
 
+/** Unlike `Name`, a word such as `Guest` or `Customer` can also be a row's value. */
+export function isExplicitNameHeader(header: string): boolean {
+  return (
+    recognizeHeader(header)?.field === 'name' &&
+    ![...ATTENDEE_TERMS, ...BUYER_TERMS].includes(normalizeTerm(header))
+  );
+}
+
 /** Orders the columns of one field so that the preferred column is first. */
 export function sortByPreference<Column extends { header: string }>(
   columns: Column[],

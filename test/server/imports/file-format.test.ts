@@ -30,6 +30,10 @@ test.each([
   ['spaces around cells', 'name, email\n Ada , "a@example.com" \n\u00A0Bo,'],
   ['rows of unequal length', 'name,email\nAda,a@example.com,extra\nBo'],
   ['a repeated header row', 'name,email\nAda,a@example.com\nname,email\nBo,'],
+  [
+    'a second file and its byte order mark appended',
+    '\uFEFFname,email\nAda,a@example.com\n\uFEFFname,email\nBo,',
+  ],
 ])('reads a file with %s like a clean file', async (_kind, file) => {
   const { importFile, listTickets } = await createOneTypeEvent();
 
@@ -52,6 +56,31 @@ test.each(['Dwayne "Rock" Lee', 'Tom 6" Tall', '"Big Al" Jones', "'t Hart"])(
     expect(listNames()).toEqual([name, 'Okafor, Ada']);
   },
 );
+
+test.each([
+  'Guest names\n12 March\nName,Company\nAda,Acme\nBo,',
+  'Teilnehmer;\nName;Firma\nAda;Acme\nBo;',
+  'RSVP\n12 March\nName\nAda\nBo',
+  'Guest names\n\nName\nAda\nBo',
+  'Name:,Spring gala\nName,Company\nAda,Acme\nBo,',
+])(
+  'skips a title with as many known headers as the header row in %j',
+  async file => {
+    const { importFile, listNames } = await createOneTypeEvent();
+
+    await importFile(file);
+
+    expect(listNames()).toEqual(['Ada', 'Bo']);
+  },
+);
+
+test('does not read a row with the value Guest as the header row', async () => {
+  const { importFile, listNames } = await createOneTypeEvent();
+
+  await importFile('Name,\nAda,Guest\nBo,Speaker');
+
+  expect(listNames()).toEqual(['Ada', 'Bo']);
+});
 
 test('keeps an unquoted comma in a file with one column', async () => {
   const { importFile, listNames } = await createOneTypeEvent();
