@@ -1,6 +1,9 @@
 import Papa from 'papaparse';
 import { unescapeCell } from '../exports/cell-escape';
 
+/** Exceeds the limit of every field, so a truncated value is still too long. */
+const MAX_CELL_LENGTH = 300;
+
 export interface CsvRow {
   /** The row that a spreadsheet shows, counted from 1. */
   rowNumber: number;
@@ -8,8 +11,12 @@ export interface CsvRow {
   hasUnclosedQuote: boolean;
 }
 
+/** Truncates an oversized cell, which would take seconds to normalize. */
 export function readCell({ cells }: CsvRow, index: number): string {
-  return unescapeCell(cells[index]?.trim() ?? '');
+  const cell = cells[index]?.trim() ?? '';
+  return cell.length > MAX_CELL_LENGTH
+    ? `${cell.slice(0, MAX_CELL_LENGTH)}…`
+    : unescapeCell(cell);
 }
 
 /** Returns the first maxRowCount rows of text that are not empty. */

@@ -24,6 +24,33 @@ test.each([
   },
 );
 
+test.each([
+  ['a zero-width space', '\u200B'],
+  ['an end-of-file character', '\x1A'],
+])('reads a name that is only %s as missing', async (_kind, name) => {
+  const { importRows } = await createEmptyEvent();
+
+  const { skippedRows } = await importRows(`${name},,,VIP`);
+
+  expect(skippedRows).toEqual([{ rowNumber: 2, reason: 'missing_name' }]);
+});
+
+test('skips a row whose name is too long only because of inner spaces', async () => {
+  const { importRows } = await createEmptyEvent();
+
+  const { skippedRows } = await importRows(`Ada${' '.repeat(5000)}Lee,,,VIP`);
+
+  expect(skippedRows).toEqual([{ rowNumber: 2, reason: 'value_too_long' }]);
+});
+
+test('reads only the start of an oversized cell', async () => {
+  const { importRows } = await createEmptyEvent();
+
+  const result = await importRows(`Ada,,,${'a'.repeat(5000)}`);
+
+  expect(result.unknownTicketTypes).toEqual([`${'a'.repeat(300)}…`]);
+});
+
 test("gives a ticket its type's price and a generated order reference", async () => {
   const { importRows, listTickets } = await createEmptyEvent();
 
