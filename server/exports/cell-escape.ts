@@ -1,4 +1,5 @@
-const FORMULA_PATTERN = /[\t\r]|\s*[=+\-@＝＋－＠]/;
+/** A spreadsheet can drop the whitespace and control characters before a formula. */
+const FORMULA_PATTERN = /[\t\r]|[\s\p{Cc}]*[=+\-@＝＋－＠]/u;
 /** Excel turns 00417 into 417, and 12E3 or 12 and more digits into a float. */
 const LOSSY_NUMBER_PATTERN = /(0\d+|\d{12,}|\d+[eE]\d+)$/;
 /** Excel turns 2027-01 or 3/14 into a date. */
@@ -11,6 +12,7 @@ const DATE_PATTERN = /(\d{4}|\d\d?)([-/.]\d\d?){1,2}$/;
  */
 export const UNSAFE_CELL_PATTERN = new RegExp(
   `^'*(${FORMULA_PATTERN.source}|${LOSSY_NUMBER_PATTERN.source}|${DATE_PATTERN.source})`,
+  'u',
 );
 
 /** Removes the apostrophe that an export added, and keeps the one in 't Hart. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { createAttendeeExport } from '../../../server/exports/attendee-export';
+import { hasVisibleCharacter } from '../../../domain/schemas/attendee';
 import { EXPORT_PAGE_SIZE } from '../../../server/exports/csv-response';
 import {
   buildCheckIn,
@@ -104,6 +105,7 @@ describe('the attendee export', () => {
 
   test.each([
     '=1+1',
+    '\0=1+1',
     '=A1\n+2',
     '+49 30 5550 101',
     '-2',
@@ -158,7 +160,7 @@ describe('importing an attendee export', () => {
     )
     .filter(text => text.trim() !== '');
   const attendeeArbitrary = fc.record({
-    name: textArbitrary,
+    name: textArbitrary.filter(hasVisibleCharacter),
     email: fc.option(fc.emailAddress()),
     phone: fc.option(textArbitrary),
     orderRef: fc.option(textArbitrary),
