@@ -30,7 +30,8 @@ const columnMappingSchema = z
   .transform(list => list.split(',').map(entry => entry || null))
   .pipe(z.array(z.enum(IMPORT_FIELDS).nullable()).max(MAX_IMPORT_COLUMN_COUNT));
 
-export const importQuerySchema = z.object({
+/** Strict, because a misspelled dryRun would otherwise import the file. */
+export const importQuerySchema = z.strictObject({
   dryRun: z.stringbool().default(false),
   /** Replaces the mapping that the server recognizes from the header row. */
   columns: columnMappingSchema.optional(),

@@ -6,7 +6,11 @@ const SECRET_FIELD_PATTERN = /password|token|code/i;
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
 function getFieldPath(issue: z.core.$ZodIssue): string {
-  return issue.path.join('.') || 'body';
+  const path =
+    issue.code === 'unrecognized_keys'
+      ? [...issue.path, issue.keys[0]]
+      : issue.path;
+  return path.join('.') || 'body';
 }
 
 /** Names the field of `issue`, and its value if that is a primitive and not a secret. */

@@ -25,6 +25,15 @@ test('a dry run changes nothing', async () => {
   expect(listTickets()).toMatchObject([{ name: 'Ada', status: 'active' }]);
 });
 
+test('a misspelled dryRun parameter is refused and imports nothing', async () => {
+  const { postFile, listNames } = await createEventWithAda();
+
+  const { body } = await postFile(UPDATED_FILE, '?dry_run=true');
+
+  expect(listNames()).toEqual(['Ada']);
+  expect(body.error.fields).toHaveProperty('dry_run');
+});
+
 test('a dry run returns the result of the import', async () => {
   const { importFile } = await createEventWithAda();
 
