@@ -33,6 +33,10 @@ describe.each([
     'truncated metadata',
     () => openMetadataStore().setString(gate.event.id, '{"event":'),
   ],
+  [
+    'metadata with no fields',
+    () => openMetadataStore().setString(gate.event.id, '{}'),
+  ],
   ['lost metadata', () => openMetadataStore().clearAll()],
 ])('a cache with %s', (_, corruptCache) => {
   test('never rejects a valid ticket, and leaves the queue untouched', async () => {
@@ -62,6 +66,15 @@ describe.each([
       expectedCount: 3,
     });
   });
+});
+
+test('sign-out deletes the tickets of a cache whose metadata is lost', async () => {
+  openMetadataStore().clearAll();
+  await phone.restartApp();
+
+  await phone.app.authService.signOut();
+
+  expect(openShard().getString(gate.tickets[1].codeHash)).toBeUndefined();
 });
 
 test('a truncated queue entry does not prevent the upload of the others', async () => {

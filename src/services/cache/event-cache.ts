@@ -50,9 +50,12 @@ export class EventCache extends EventEmitter<CacheEvents> {
     readonly eventId: string,
     private readonly storage: DeviceStorage,
     private readonly metadataStore: KeyValueStore,
+    private readonly eventIdStore: KeyValueStore,
   ) {
     super();
-    this.metadata = readJson(metadataStore, eventId) ?? EMPTY_METADATA;
+    const metadata = readJson<CacheMetadata>(metadataStore, eventId);
+    this.metadata =
+      metadata?.cursor && metadata.event ? metadata : EMPTY_METADATA;
   }
 
   getMetadata(): CacheMetadata {
@@ -109,12 +112,14 @@ export class EventCache extends EventEmitter<CacheEvents> {
   }
 
   /**
-   * Clears the cursor first, so the next download repeats a call that fails or
-   * is interrupted. Emits last, because a listener that reads a corrupt ticket
-   * would re-enter this method.
+   * Precedes every first download, and so lists the cache for CacheRegistry.
+   * Clears the cursor before the tickets, so the next download repeats a call
+   * that is interrupted. Emits last, because a listener that reads a corrupt
+   * ticket would re-enter this method.
    */
   clearContent(): void {
     this.metadata = EMPTY_METADATA;
+    this.eventIdStore.setString(this.eventId, 'true');
     this.writeMetadata(EMPTY_METADATA);
     for (const shardName of SHARD_NAMES) {
       const shard = this.getShard(shardName);
