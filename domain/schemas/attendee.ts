@@ -40,7 +40,11 @@ export const createAttendeeSchema = attendeeFieldsSchema.extend({
 });
 
 export const updateAttendeeSchema = attendeeFieldsSchema
-  .extend({ ticketStatus: ticketStatusSchema })
+  .extend({
+    ticketStatus: ticketStatusSchema,
+    // Responses name this field `status`. Ignoring it would leave a refunded ticket active.
+    status: z.never({ error: 'Set ticketStatus instead of status' }),
+  })
   .partial();
 
 export type CreateAttendeeRequest = z.infer<typeof createAttendeeSchema>;

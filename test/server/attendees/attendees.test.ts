@@ -127,6 +127,20 @@ test('a sales API key creates and cancels a ticket', async () => {
   });
 });
 
+test('an update with status in place of ticketStatus is refused', async () => {
+  const { owner, event, ticket } = await startScenario();
+
+  const { body } = await owner.request(
+    'PATCH',
+    getAttendeePath(event, ticket),
+    { status: 'cancelled' },
+  );
+
+  expect(body.error.fields).toEqual({
+    status: 'Set ticketStatus instead of status',
+  });
+});
+
 test('a deleted attendee is not found', async () => {
   const { owner, event, ticket } = await startScenario();
   const attendeePath = getAttendeePath(event, ticket);
