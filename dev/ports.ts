@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { z } from 'zod';
+import { portSchema } from '../server/config';
 import { OperatorError, parseOperatorInput } from '../server/operator-error';
 
 export const LOOPBACK_HOST = '127.0.0.1';
-
-const portSchema = z.coerce.number().int().min(0).max(65535);
 
 const portsSchema = z.object({
   PORT: portSchema.default(3000),

@@ -1,4 +1,4 @@
-import type { CheckInRecord } from './schemas/check-in';
+import type { CheckInOutcome, CheckInRecord } from './schemas/check-in';
 
 /** The fields of a check-in record that determine a ticket's state. */
 export type CheckInLogEntry = Pick<
@@ -38,6 +38,12 @@ export function resolveCheckIns<Entry extends CheckInLogEntry>(
       ? { ...record, outcome: 'applied', reason: undefined }
       : { ...record, outcome: 'skipped', reason: 'not_checked_in' };
   });
+}
+
+export function isConflictOutcome(
+  outcome: CheckInOutcome,
+): outcome is 'duplicate' | 'invalid' {
+  return outcome === 'duplicate' || outcome === 'invalid';
 }
 
 /** Returns the applied `in` record of each session in which the ticket is checked in. */

@@ -24,6 +24,8 @@ const trustProxySchema = z
       'Expected a proxy count, `loopback`, or IP addresses and subnets separated by commas',
   });
 
+export const portSchema = z.coerce.number().int().min(0).max(65535);
+
 const publicUrlSchema = z
   .url({ protocol: /^https?$/, error: 'Expected an http or https URL' })
   .regex(/^[^?#]*$/, { error: 'Expected a URL without a query or fragment' })
@@ -34,7 +36,7 @@ const databaseConfigSchema = z.object({
 });
 
 const serverConfigSchema = databaseConfigSchema.extend({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
   HOST: z
     .union([z.hostname(), z.ipv6()], {
       error: 'Expected a host name or IP address',

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AxiosInstance } from 'axios';
+import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
 import type { TicketRecord } from '../../domain/schemas/attendee';
 import type { CheckIn } from '../../domain/schemas/check-in';
-import { HOUR_MS, MINUTE_MS } from '../../server/clock';
 import type { Conference } from './events';
 
 const ARRIVAL_PERIOD_MS = 2 * HOUR_MS;

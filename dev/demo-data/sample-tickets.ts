@@ -1,8 +1,8 @@
 import type { Database } from 'better-sqlite3';
-import { findActiveCheckIn } from '../../domain/check-in-state';
 import { formatQrPayload } from '../../domain/qr-payload';
 import type { TicketRecord } from '../../domain/schemas/attendee';
 import type { CreateSessionRequest } from '../../domain/schemas/event';
+import { verifyTicket } from '../../domain/verify-ticket';
 import {
   listChangedTickets,
   serializeTicket,
@@ -23,15 +23,13 @@ function getSampleLabel(
   ticket: TicketRecord,
   session: CreateSessionRequest,
 ): string {
-  if (ticket.status === 'cancelled') {
-    return 'Cancelled ticket';
+  const verification = verifyTicket(ticket, session);
+  if (verification.status === 'invalid') {
+    return verification.reason === 'cancelled'
+      ? 'Cancelled ticket'
+      : 'Wrong session';
   }
-  if (!session.ticketTypeIds.includes(ticket.ticketTypeId)) {
-    return 'Wrong session';
-  }
-  return findActiveCheckIn(ticket.checkIns, session.id)
-    ? 'Used ticket'
-    : 'Valid ticket';
+  return verification.status === 'duplicate' ? 'Used ticket' : 'Valid ticket';
 }
 
 function listSamples(

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../durations';
 import type { CheckInRecord } from './check-in';
 import type { AttendanceCounts } from './event';
 
-export const ARRIVAL_BUCKET_MS = 15 * 60 * 1000;
+export const ARRIVAL_BUCKET_MS = 15 * MINUTE_MS;
 
 export interface ArrivalBucket {
   startsAt: string;

@@ -12,7 +12,7 @@ import type { Membership } from './team';
 export const MAX_TICKET_TYPE_COUNT = 200;
 export const MAX_SESSION_COUNT = 200;
 
-interface TimeRange {
+export interface TimeRange {
   startsAt: string;
   endsAt: string;
 }

@@ -1,4 +1,5 @@
-import { MINUTE_MS, type Clock } from '../clock';
+import { MINUTE_MS } from '../../domain/durations';
+import type { Clock } from '../clock';
 import { ApiError } from '../http/api-error';
 
 const MAX_FAILURE_COUNT = 10;

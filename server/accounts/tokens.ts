@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '../../domain/durations';
 import type { AuthTokens } from '../../domain/schemas/account';
 import type { UserCaller } from '../access/authenticate';
-import { DAY_MS, getTimestamp, HOUR_MS } from '../clock';
+import { getTimestamp } from '../clock';
 import type { ServerContext } from '../context';
 import { getStatement, runInTransaction } from '../database/statements';
 import { ApiError } from '../http/api-error';

@@ -1,11 +1,11 @@
 import { type RequestHandler, Router } from 'express';
 import { rateLimit } from 'express-rate-limit';
+import { MINUTE_MS } from '../../domain/durations';
 import {
   diagnosticBatchSchema,
   gateLocationSchema,
 } from '../../domain/schemas/anonymous-data';
 import { authorizeEvent } from '../access/authorize';
-import { MINUTE_MS } from '../clock';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { parseInput } from '../http/parse-request';

@@ -1,5 +1,5 @@
+import { DAY_MS } from '../../domain/durations';
 import type { DiagnosticReport } from '../../domain/schemas/anonymous-data';
-import { DAY_MS } from '../clock';
 import type { ServerContext } from '../context';
 import { getStatement, runInTransaction } from '../database/statements';
 import { getUtcDate } from './utc-date';

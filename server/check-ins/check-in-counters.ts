@@ -1,6 +1,7 @@
 import type { Database } from 'better-sqlite3';
 import {
   getActiveCheckIns,
+  isConflictOutcome,
   type CheckInLogEntry,
 } from '../../domain/check-in-state';
 import { ARRIVAL_BUCKET_MS } from '../../domain/schemas/dashboard';
@@ -41,7 +42,7 @@ function listTicketCounterKeys(
     }
   };
   for (const { outcome, action, sessionId, at } of resolvedRecords) {
-    if (outcome === 'duplicate' || outcome === 'invalid') {
+    if (isConflictOutcome(outcome)) {
       addKey(outcome, eventId);
     } else if (action === 'in') {
       addFirstArrival(sessionId, at);

@@ -1,4 +1,5 @@
 import type { Database } from 'better-sqlite3';
+import { SYNC_PAGE_SIZE } from '../../domain/limits';
 import { hasPermission } from '../../domain/permissions';
 import type { SyncPage } from '../../domain/schemas/sync';
 import type { MemberAccess } from '../access/event-access';
@@ -17,8 +18,6 @@ import {
   parseCursor,
   type SyncCursor,
 } from './sync-cursor';
-
-export const SYNC_PAGE_SIZE = 1000;
 
 function listDeletedTickets(
   database: Database,

@@ -1,6 +1,7 @@
 import type { Database } from 'better-sqlite3';
+import { DAY_MS } from '../../domain/durations';
 import type { InviteRequest, InviteResponse } from '../../domain/schemas/team';
-import { DAY_MS, getTimestamp } from '../clock';
+import { getTimestamp } from '../clock';
 import type { ServerContext } from '../context';
 import { getStatement, runInTransaction } from '../database/statements';
 import { ApiError, createIdConflictError } from '../http/api-error';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../server/clock';
+import { DAY_MS } from '../../domain/durations';
 import { expireAccessTokens } from '../support/server-faults';
 import { waitUntil } from '../support/wait-until';
 import { registerGateFixture } from './gate-fixture';

@@ -1,4 +1,5 @@
-import { DAY_MS, getTimestamp, MINUTE_MS } from '../../server/clock';
+import { DAY_MS, MINUTE_MS } from '../../domain/durations';
+import { getTimestamp } from '../../server/clock';
 import { recordManualAction } from '../../src/services/check-in/check-in-service';
 import { registerGateFixture } from './gate-fixture';
 import type { TestPhone } from './test-phone';

@@ -1,6 +1,6 @@
 import { setImmediate as drainMicrotasks } from 'node:timers/promises';
+import { SYNC_PAGE_SIZE } from '../../domain/limits';
 import type { IssuedTicket } from '../../domain/schemas/attendee';
-import { SYNC_PAGE_SIZE } from '../../server/sync/sync-pages';
 import { FakeClock } from '../support/fake-clock';
 import { importGuests } from '../support/import-guests';
 import {

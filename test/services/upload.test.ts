@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../server/clock';
+import { MINUTE_MS } from '../../domain/durations';
 import { setDatabaseReadOnly } from '../support/server-faults';
 import { buildCheckIn, getAttendeePath } from '../support/server-fixtures';
 import { waitUntil } from '../support/wait-until';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../server/clock';
+import { DAY_MS } from '../../domain/durations';
 import { expireAccessTokens } from '../support/server-faults';
 import { GateOperator } from './gate-operator';
 import type { Organizer } from './organizer';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { SYNC_PAGE_SIZE } from '../../server/sync/sync-pages';
+import { SYNC_PAGE_SIZE } from '../../domain/limits';
 import { createOwner } from '../support/server-fixtures';
 import { startTestServer } from '../support/test-server';
 import {

@@ -1,8 +1,10 @@
-import { findOriginalCheckIn } from '../../../domain/check-in-state';
+import {
+  findOriginalCheckIn,
+  isConflictOutcome,
+} from '../../../domain/check-in-state';
 import type { User } from '../../../domain/schemas/account';
 import type { TicketRecord } from '../../../domain/schemas/attendee';
 import type {
-  CheckInOutcome,
   OriginalCheckIn,
   OutcomeReason,
 } from '../../../domain/schemas/check-in';
@@ -18,10 +20,6 @@ export interface Conflict {
   originalCheckIn?: OriginalCheckIn;
   /** Set for an invalid check-in. */
   reason?: OutcomeReason;
-}
-
-export function isConflictOutcome(outcome: CheckInOutcome) {
-  return outcome === 'duplicate' || outcome === 'invalid';
 }
 
 /** Returns the conflicts among the records that `user` made on this device. */

@@ -7,8 +7,8 @@ import { findConflicts } from './conflicts';
 import type { SyncStepDependencies } from './sync-dependencies';
 import type { StepContext } from './sync-loop';
 
-const LONG_POLL_SECONDS = 8;
-const POLL_INTERVAL_MS = 500;
+export const LONG_POLL_SECONDS = 8;
+export const POLL_INTERVAL_MS = 500;
 
 function requestPage(
   { syncApi }: SyncStepDependencies,

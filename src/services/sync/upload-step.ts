@@ -1,3 +1,4 @@
+import { isConflictOutcome } from '../../../domain/check-in-state';
 import { MAX_BATCH_SIZE } from '../../../domain/limits';
 import type {
   CheckInResult,
@@ -5,7 +6,6 @@ import type {
 } from '../../../domain/schemas/check-in';
 import { ApiError, hasErrorCode } from '../api/api-errors';
 import type { BlockedReason, QueueEntry } from '../queue/check-in-queue';
-import { isConflictOutcome } from './conflicts';
 import type { SyncStepDependencies } from './sync-dependencies';
 import type { StepContext } from './sync-loop';
 

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS } from '../../../domain/durations';
 import { removeExpiredTokens } from '../../../server/accounts/tokens';
-import { DAY_MS, HOUR_MS } from '../../../server/clock';
 import { createApiKey } from '../../../server/accounts/organizations';
 import {
   createClient,

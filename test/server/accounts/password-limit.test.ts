@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../server/clock';
+import { MINUTE_MS } from '../../../domain/durations';
 import {
   createClient,
   createInvite,

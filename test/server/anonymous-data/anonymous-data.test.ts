@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../domain/durations';
 import { MAX_REPORT_COUNT } from '../../../domain/schemas/anonymous-data';
 import { MAX_DIAGNOSTICS_REQUESTS_PER_MINUTE } from '../../../server/anonymous-data/anonymous-data-routes';
 import {
@@ -7,7 +8,6 @@ import {
   storeDiagnosticReports,
 } from '../../../server/anonymous-data/diagnostic-reports';
 import { listGateLocations } from '../../../server/anonymous-data/gate-locations';
-import { DAY_MS } from '../../../server/clock';
 import {
   createClient,
   createEvent,

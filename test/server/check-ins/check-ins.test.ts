@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '../../../server/clock';
+import { MINUTE_MS } from '../../../domain/durations';
 import {
   buildCheckIn,
   createAttendee,

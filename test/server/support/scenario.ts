@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { MINUTE_MS } from '../../../server/clock';
+import { MINUTE_MS } from '../../../domain/durations';
 import { getSuccessBody } from '../../support/api-client';
 import {
   buildCheckIn,

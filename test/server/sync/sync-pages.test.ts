@@ -1,5 +1,5 @@
+import { SYNC_PAGE_SIZE } from '../../../domain/limits';
 import { insertTickets } from '../../../server/attendees/ticket-writes';
-import { SYNC_PAGE_SIZE } from '../../../server/sync/sync-pages';
 import {
   createAttendee,
   createEvent,

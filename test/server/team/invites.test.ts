@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '../../../server/clock';
+import { DAY_MS } from '../../../domain/durations';
 import {
   createClient,
   createEvent,
