@@ -4,7 +4,7 @@ const DEFAULT_DECIMAL_COUNT = 2;
 const AMOUNT_PATTERN = /^(\d{1,9})(?:[.,](\d+))?$/;
 
 /** Returns the number of decimals of `currency` in ISO 4217. */
-export function getDecimalCount(currency: string): number {
+function getDecimalCount(currency: string): number {
   return findCurrency(currency)?.digits ?? DEFAULT_DECIMAL_COUNT;
 }
 

@@ -5,7 +5,6 @@ export type CallerRole = Role | 'sales';
 
 /** The server enforces this table, and the app hides what it denies. */
 const ROLES_BY_PERMISSION = {
-  listEvents: ['owner', 'supervisor', 'volunteer', 'sales'],
   viewEvent: ['owner', 'supervisor', 'volunteer'],
   checkIn: ['owner', 'supervisor', 'volunteer'],
   checkOut: ['owner', 'supervisor'],

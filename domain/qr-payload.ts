@@ -1,6 +1,5 @@
 import { sha256 } from 'js-sha256';
 
-export const QR_PAYLOAD_PREFIX = 'EVT1:';
 export const TICKET_CODE_LENGTH = 22;
 
 const QR_PAYLOAD_PATTERN = /^EVT1:([0-9a-fA-F-]{36}):([0-9A-Za-z]{22})$/;
@@ -13,7 +12,7 @@ export interface QrPayload {
 }
 
 export function formatQrPayload({ eventId, ticketCode }: QrPayload): string {
-  return `${QR_PAYLOAD_PREFIX}${eventId}:${ticketCode}`;
+  return `EVT1:${eventId}:${ticketCode}`;
 }
 
 /** Removes surrounding whitespace and the ECI prefix from scannedText. */

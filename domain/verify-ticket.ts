@@ -15,7 +15,7 @@ type VerifiableSession = Pick<Session, 'id' | 'ticketTypeIds'>;
 export type InvalidTicketReason =
   'not_found' | 'cancelled' | 'not_valid_for_session';
 
-export type Verification<Entry> =
+type Verification<Entry> =
   | { status: 'valid' }
   | { status: 'duplicate'; activeCheckIn: Entry }
   | { status: 'invalid'; reason: InvalidTicketReason };

@@ -7,7 +7,7 @@ import { getUtcDate } from './utc-date';
 export const MAX_STORED_REPORT_COUNT = 10_000;
 export const REPORT_RETENTION_MS = 30 * DAY_MS;
 
-export type StoredDiagnosticReport = DiagnosticReport & { receivedOn: string };
+type StoredDiagnosticReport = DiagnosticReport & { receivedOn: string };
 
 export function storeDiagnosticReports(
   context: ServerContext,

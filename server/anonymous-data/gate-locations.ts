@@ -9,7 +9,7 @@ import { getSession } from '../events/sessions';
 import { ApiError } from '../http/api-error';
 import { getUtcDate } from './utc-date';
 
-export interface StoredGateLocation extends Omit<GateLocation, 'sessionId'> {
+interface StoredGateLocation extends Omit<GateLocation, 'sessionId'> {
   recordedOn: string;
   eventName: string;
   sessionName: string;

@@ -15,7 +15,7 @@ import {
 } from '../http/api-error';
 import { changeEventDetails } from '../sync/revisions';
 
-export type StoredTicketType = Required<TicketType>;
+type StoredTicketType = Required<TicketType>;
 
 const TICKET_TYPE_QUERY = `
   SELECT id, event_id AS eventId, name, price_minor AS priceMinor, currency, capacity

@@ -24,7 +24,7 @@ const PERSONAL_FIELDS = IMPORT_FIELDS.filter(
   field => !ORDER_FIELDS.includes(field),
 );
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: ImportField;
   subject: (typeof Subject)[keyof typeof Subject];
   /** The index of the header among its field's terms. A lower value wins. */

@@ -1,7 +1,7 @@
 /** Normalized values contain no line break. */
 const KEY_SEPARATOR = '\n';
 
-export interface IdentityValues {
+interface IdentityValues {
   name: string;
   email: string | null;
   phone: string | null;

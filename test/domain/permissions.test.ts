@@ -3,7 +3,6 @@ import { hasPermission } from '../../domain/permissions';
 const ROLES = ['owner', 'supervisor', 'volunteer', 'sales'] as const;
 
 test.each([
-  ['listEvents', 'owner supervisor volunteer sales'],
   ['viewEvent', 'owner supervisor volunteer'],
   ['checkIn', 'owner supervisor volunteer'],
   ['checkOut', 'owner supervisor'],

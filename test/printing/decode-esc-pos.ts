@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-export interface Printout {
+interface Printout {
   lines: string[];
   /** The hex prefix of each command, in order. */
   commands: string[];

@@ -25,7 +25,7 @@ export interface StaffMember {
   assignment: AssignmentRequest | null;
 }
 
-export interface PrintedTicket extends TicketRecord {
+interface PrintedTicket extends TicketRecord {
   qrPayload: string;
 }
 

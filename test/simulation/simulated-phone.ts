@@ -22,7 +22,7 @@ import type { SimulationContext } from './simulation-context';
 const RESTART_DELAY_MS = 2_000;
 
 /** A check-in or check-out that the phone showed as successful. */
-export interface ConfirmedRecord extends Pick<
+interface ConfirmedRecord extends Pick<
   CheckIn,
   'id' | 'ticketId' | 'sessionId' | 'action' | 'source'
 > {

@@ -30,7 +30,7 @@ class ListenerSet<Value = void> {
   };
 }
 
-export class FakeLifecycle implements AppLifecycle {
+class FakeLifecycle implements AppLifecycle {
   private readonly foregroundListeners = new ListenerSet<boolean>();
   private readonly errorListeners = new ListenerSet<unknown>();
   private isForeground = true;
@@ -47,14 +47,14 @@ export class FakeLifecycle implements AppLifecycle {
   }
 }
 
-export class FakeNetworkMonitor implements NetworkMonitor {
+class FakeNetworkMonitor implements NetworkMonitor {
   private readonly listeners = new ListenerSet();
 
   onChange = this.listeners.addListener;
   emitChange = this.listeners.callListeners;
 }
 
-export class FakePushGateway implements PushGateway {
+class FakePushGateway implements PushGateway {
   private readonly listeners = new ListenerSet<PushMessage>();
 
   registeredTokens: string[] = [];
@@ -66,7 +66,7 @@ export class FakePushGateway implements PushGateway {
   }
 }
 
-export class FakeLocationProvider implements LocationProvider {
+class FakeLocationProvider implements LocationProvider {
   /** The user's answer to the permission prompt. */
   isPermissionGranted = true;
   location: Coordinates | null = { latitude: 40.70949, longitude: -73.98512 };
@@ -86,7 +86,7 @@ export class FakeLocationProvider implements LocationProvider {
   }
 }
 
-export class FakeDiagnostics implements Diagnostics {
+class FakeDiagnostics implements Diagnostics {
   isFailing = false;
   reports: DiagnosticReport[] = [];
 
@@ -150,7 +150,7 @@ function createDefaultAdapters() {
   };
 }
 
-export type FakeServiceAdapters = ReturnType<typeof createDefaultAdapters> &
+type FakeServiceAdapters = ReturnType<typeof createDefaultAdapters> &
   Pick<ServiceAdapters, 'httpAdapter'>;
 
 /** Returns the adapters of one phone. Start the services twice with them to model a restart. */

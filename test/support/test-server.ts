@@ -43,7 +43,7 @@ const FAULT_HANDLERS = {
   captivePortal403: response => sendHtml(response, 403, 'Venue Wi-Fi'),
 } satisfies Record<string, (response: ServerResponse) => void>;
 
-export type Fault = keyof typeof FAULT_HANDLERS;
+type Fault = keyof typeof FAULT_HANDLERS;
 
 interface TestServerOptions {
   clock?: Clock;

@@ -10,5 +10,3 @@ export function createAccountApi(sendRequest: SendRequest) {
       sendRequest<void>({ method: 'post', url: '/auth/logout' }),
   };
 }
-
-export type AccountApi = ReturnType<typeof createAccountApi>;

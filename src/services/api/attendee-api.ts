@@ -68,5 +68,3 @@ export function createAttendeeApi(sendRequest: SendRequest) {
       ),
   };
 }
-
-export type AttendeeApi = ReturnType<typeof createAttendeeApi>;

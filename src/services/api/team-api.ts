@@ -35,5 +35,3 @@ export function createTeamApi(sendRequest: SendRequest) {
       }),
   };
 }
-
-export type TeamApi = ReturnType<typeof createTeamApi>;

@@ -10,7 +10,7 @@ import { scanTicket, type ScanMode, type ScanResult } from './scan-ticket';
 const OVERLAY_DURATION_MS = 1_500;
 const CONFLICT_WINDOW_MS = 10_000;
 
-export type ScanSource = 'camera' | 'hardware';
+type ScanSource = 'camera' | 'hardware';
 
 export interface ScannerState {
   mode: ScanMode;

@@ -4,7 +4,7 @@ const MIN_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 120_000;
 
 /** Returns the retry delay after failureCount failures: 5 s, doubled each time, capped at 2 min. */
-export function getRetryDelayMs(failureCount: number): number {
+function getRetryDelayMs(failureCount: number): number {
   return Math.min(
     MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1),
     MAX_RETRY_DELAY_MS,
