@@ -40,13 +40,13 @@ export function launchDev(): Promise<RunningDev> {
   // `close` follows the exit of the last descendant that holds the output pipes.
   const pendingClose = once(command, 'close');
 
-  async function close() {
+  async function stopCommand() {
     command.kill();
     await pendingClose;
   }
 
   return new Promise((resolve, reject) => {
-    const startTimer = setTimeout(close, DEV_START_TIMEOUT_MS);
+    const startTimer = setTimeout(stopCommand, DEV_START_TIMEOUT_MS);
     let output = '';
 
     function handleOutput(text: string) {
@@ -55,7 +55,13 @@ export function launchDev(): Promise<RunningDev> {
       if (match) {
         clearTimeout(startTimer);
         const [, previewUrl, serverUrl, metroUrl] = match;
-        resolve({ previewUrl, serverUrl, metroUrl, output, close });
+        resolve({
+          previewUrl,
+          serverUrl,
+          metroUrl,
+          output,
+          close: stopCommand,
+        });
       }
     }
 

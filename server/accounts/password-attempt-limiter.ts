@@ -20,12 +20,12 @@ export class PasswordAttemptLimiter {
   }
 
   /**
-   * Returns the result of `verify`, or throws `rate_limited`. Every running attempt
-   * may still fail, so an attempt that could exceed the limit waits for them.
+   * Returns the result of checkPassword, or throws `rate_limited`. Every running
+   * attempt may still fail, so one that could exceed the limit waits for them.
    */
   async runAttempt(
     key: string,
-    verify: () => Promise<boolean>,
+    checkPassword: () => Promise<boolean>,
   ): Promise<boolean> {
     const history = this.getHistory(key);
     const { failureTimesMs, runningAttempts } = history;
@@ -37,7 +37,7 @@ export class PasswordAttemptLimiter {
       return this.runAttempt(key, verify);
     }
 
-    const attempt = verify();
+    const attempt = checkPassword();
     runningAttempts.add(attempt);
     try {
       const isCorrect = await attempt;

@@ -42,7 +42,7 @@ function assertServerStopped(databasePath: string): void {
       database.exec('PRAGMA locking_mode = EXCLUSIVE; BEGIN EXCLUSIVE; COMMIT');
     });
   } catch (error) {
-    // Any other error means a damaged file, which is a reason to restore.
+    // Any other error means a corrupt file, which is a reason to restore.
     if ((error as { code?: string }).code === 'SQLITE_BUSY') {
       throw new OperatorError(
         `${databasePath} is in use. Stop the server first.`,

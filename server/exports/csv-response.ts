@@ -21,7 +21,7 @@ export interface CsvExport<Row> {
   columns: Record<string, (row: Row) => Cell>;
 }
 
-/** Streams the export, reading a page only when the client has room for it. */
+/** Streams csvExport one page at a time, with backpressure. */
 export async function sendCsvExport<Row>(
   response: Response,
   csvExport: CsvExport<Row>,

@@ -126,7 +126,7 @@ function countRecognizedFields(cells: string[]): number {
   return new Set(fields).size;
 }
 
-/** Tells a data row from a header row, even if its ticket type is `Guest`. */
+/** Distinguishes a data row from a header row, even if its ticket type is `Guest`. */
 function hasEmailAddress(cells: string[]): boolean {
   return cells.some(
     cell => cell.includes('@') && emailSchema.safeParse(cell).success,

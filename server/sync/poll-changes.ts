@@ -9,18 +9,18 @@ function hasChanges({ event, tickets, deletedTicketIds }: SyncPage): boolean {
 
 /**
  * Returns the changes after cursorText as soon as there are any, or an empty page
- * once `signal` aborts or the server shuts down. `authorize` runs before every
- * read, because access can end while the request waits.
+ * once `signal` aborts or the server shuts down. authorizeRequest runs before
+ * every read, because access can end while the request waits.
  */
 export async function pollChanges(
   context: ServerContext,
-  authorize: () => MemberAccess,
+  authorizeRequest: () => MemberAccess,
   cursorText: string,
   signal: AbortSignal,
 ): Promise<SyncPage> {
   const { changeNotifier } = context;
   while (true) {
-    const access = authorize();
+    const access = authorizeRequest();
     const page = readChangesPage(context, access, cursorText);
     if (hasChanges(page) || signal.aborted || changeNotifier.isClosed) {
       return page;

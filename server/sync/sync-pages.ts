@@ -37,8 +37,8 @@ function listDeletedTickets(
 }
 
 /**
- * Reads the revisions that follow afterRevision. A write moves its ticket behind
- * every issued cursor, so no change between two pages is missed.
+ * Reads the revisions that follow afterRevision. A write gives its ticket a
+ * revision above every issued cursor, so no change between two pages is missed.
  */
 function readPage(
   { database, clock }: ServerContext,

@@ -45,11 +45,14 @@ export function createSyncRouter(context: ServerContext): Router {
   });
 
   router.get('/events/:eventId/changes', async (request, response) => {
-    const authorize = () => authorizeEventMember(context, request, 'viewEvent');
-    authorize();
+    const authorizeRequest = () =>
+      authorizeEventMember(context, request, 'viewEvent');
+    authorizeRequest();
     const query = parseInput(changesQuerySchema, request.query);
     const signal = createPollSignal(response, query.timeoutSeconds);
-    response.json(await pollChanges(context, authorize, query.since, signal));
+    response.json(
+      await pollChanges(context, authorizeRequest, query.since, signal),
+    );
   });
 
   return router;

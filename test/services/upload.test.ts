@@ -48,7 +48,7 @@ test('keeps an acknowledged record until the cache holds it', async () => {
   expect(phone.getTicket(gate.tickets[0])?.checkIns).toHaveLength(1);
 });
 
-test('does not queue a record again if its download overtakes the upload response', async () => {
+test('does not queue a record again if its download precedes the upload response', async () => {
   const phone = await gate.startPhone();
   const deferredResponse = phone.deferNextResponse('checkins');
   phone.scanTicket(gate.tickets[0]);

@@ -56,7 +56,7 @@ export async function startServerProcess(environment: Environment) {
     url: JSON.parse(firstLogLine).url as string,
 
     /** Sends `signal` and returns the exit code. */
-    async stop(signal: NodeJS.Signals): Promise<number | null> {
+    async stopProcess(signal: NodeJS.Signals): Promise<number | null> {
       child.kill(signal);
       return (await exit)[0];
     },

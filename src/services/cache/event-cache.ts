@@ -10,7 +10,7 @@ import { readJson } from '../storage/read-json';
  */
 export const SHARD_NAMES = [...'0123456789abcdef'];
 
-/** A damaged store opens empty, so a shard without this key has lost its tickets. */
+/** A corrupt store opens empty, so a shard without this key has lost its tickets. */
 const SHARD_MARKER_KEY = 'intact';
 
 export interface CacheMetadata {
@@ -79,7 +79,7 @@ export class EventCache extends EventEmitter<CacheEvents> {
 
   /** If a write fails, it throws, and ticketsChanged covers the writes before it. */
   setTickets(tickets: TicketRecord[]): void {
-    // Opening a damaged shard clears the cache, so it must precede every write.
+    // Opening a corrupt shard clears the cache, so it must precede every write.
     const shards = tickets.map(({ codeHash }) => this.getShard(codeHash[0]));
     const storedTickets: TicketRecord[] = [];
     try {

@@ -40,7 +40,7 @@ describe.each(Object.entries(readableSamples))('%s', (fileName, expected) => {
   });
 });
 
-test('refuses windows-1252.csv and names the remedy', async () => {
+test('refuses windows-1252.csv and names the required format', async () => {
   const { postFile } = await createEmptyEvent();
 
   const { body } = await postFile(readSample('windows-1252.csv'));

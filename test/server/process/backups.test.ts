@@ -33,7 +33,7 @@ async function startBackupScenario() {
     runRestore,
     runBackup: () => runAdmin(['backup', '--output', backupPath]),
     async restoreAndRestart() {
-      await server.stop('SIGKILL');
+      await server.stopProcess('SIGKILL');
       const { stdout } = await runRestore();
       return { stdout, restoredServer: await startServer() };
     },
@@ -113,7 +113,7 @@ test('restore replaces a corrupt database', async () => {
     await startBackupScenario();
   await createAttendee(owner, event);
   await runBackup();
-  await server.stop('SIGTERM');
+  await server.stopProcess('SIGTERM');
   writeFileSync(databasePath, 'corrupt'.repeat(1000));
 
   await runRestore();
@@ -127,7 +127,7 @@ test('restore ignores the write-ahead log of a removed database file', async () 
   await createAttendee(owner, event, { name: 'Before' });
   await runBackup();
   await createAttendee(owner, event, { name: 'After' });
-  await server.stop('SIGKILL');
+  await server.stopProcess('SIGKILL');
   rmSync(databasePath);
 
   await runRestore();
@@ -160,7 +160,7 @@ test.each([
 ])('restore of %s fails and changes nothing', async (_, writeBackup) => {
   const { databasePath, backupPath, server, runRestore } =
     await startBackupScenario();
-  await server.stop('SIGTERM');
+  await server.stopProcess('SIGTERM');
   const originalBytes = readFileSync(databasePath);
   writeBackup(backupPath);
 

@@ -107,7 +107,7 @@ test('SIGTERM ends long polls and finishes requests in flight', async () => {
   );
   poll.request.end();
 
-  const exitCode = server.stop('SIGTERM');
+  const exitCode = server.stopProcess('SIGTERM');
 
   expect(await poll.status).toBe(200);
   update.request.end(JSON.stringify({ name: 'Renamed' }));
@@ -132,7 +132,7 @@ test('SIGKILL under load loses no acknowledged record', async () => {
   );
 
   await waitUntil(() => acknowledgedIds.length >= 200);
-  await server.stop('SIGKILL');
+  await server.stopProcess('SIGKILL');
   await uploads;
 
   const { tickets } = await fetchSnapshotAfterRestart(
@@ -169,7 +169,7 @@ test('SIGKILL during an import leaves all of its tickets or none', async () => {
 
   // The write-ahead log grows with the first rows that reach the disk.
   await waitUntil(() => getWalSize() > initialWalSize);
-  await server.stop('SIGKILL');
+  await server.stopProcess('SIGKILL');
   await upload;
 
   const snapshot = await fetchSnapshotAfterRestart(startServer, owner, event);

@@ -27,7 +27,7 @@ export function createTemporaryDatabase() {
 
   async function startServer(variables = {}) {
     const server = await startServerProcess({ ...environment, ...variables });
-    cleanups.push(() => server.stop('SIGKILL'));
+    cleanups.push(() => server.stopProcess('SIGKILL'));
     return { ...server, directUrl: server.url };
   }
 

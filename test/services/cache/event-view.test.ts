@@ -141,7 +141,7 @@ describe('while the index is building', () => {
     expect(searchNames(view, '')).toEqual(['Zoe']);
   });
 
-  test('lists only stored tickets after a write meets a damaged shard', () => {
+  test('lists only stored tickets after a write to a corrupt shard', () => {
     const storage = createFilledStorage(tickets);
     openShard(storage, lastTicket).clearAll();
     const { cache, view } = openView(storage);
