@@ -269,7 +269,7 @@ export function updateAttendee(
   );
 }
 
-/** By default a scanned `in` at the current system time. */
+/** By default a scanned `in` at the start of the default event. */
 export function buildCheckIn(
   ticket: { id: string },
   session: { id: string },
@@ -281,7 +281,7 @@ export function buildCheckIn(
     sessionId: session.id,
     action: 'in',
     deviceId: 'test-device',
-    at: new Date().toISOString(),
+    at: TIME_RANGE.startsAt,
     source: 'scan',
     ...overrides,
   };

@@ -1,10 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
-
-const PROJECT_DIRECTORY = path.join(__dirname, '..', '..');
+import { PROJECT_ROOT } from '../../dev/project-root';
 
 type Environment = Record<string, string>;
 
@@ -18,7 +16,7 @@ function spawnEntryPoint(
     process.execPath,
     ['--import', 'tsx', entryPath, ...commandArguments],
     {
-      cwd: PROJECT_DIRECTORY,
+      cwd: PROJECT_ROOT,
       env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
     },
   );

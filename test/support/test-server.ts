@@ -13,8 +13,9 @@ import type { Clock } from '../../server/clock';
 import { createContext } from '../../server/context';
 import { createApp } from '../../server/create-app';
 import { openDatabase } from '../../server/database/open-database';
+import { FakeClock } from './fake-clock';
 
-const MIN_SCRYPT_COST = 2;
+export const MIN_SCRYPT_COST = 2;
 
 function sendApiError(response: ServerResponse, code: ErrorCode) {
   response.writeHead(STATUS_BY_ERROR_CODE[code], {
@@ -65,7 +66,7 @@ async function listenOnLoopback() {
  * the phone is offline.
  */
 export async function startTestServer({
-  clock,
+  clock = new FakeClock(),
   logger = pino({ level: 'silent' }),
 }: TestServerOptions = {}) {
   const faultListener = await listenOnLoopback();

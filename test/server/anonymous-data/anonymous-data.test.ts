@@ -8,6 +8,7 @@ import {
   storeDiagnosticReports,
 } from '../../../server/anonymous-data/diagnostic-reports';
 import { listGateLocations } from '../../../server/anonymous-data/gate-locations';
+import { FakeClock } from '../../support/fake-clock';
 import {
   createClient,
   createEvent,
@@ -17,10 +18,10 @@ import {
 import { startTestServer, type TestServer } from '../../support/test-server';
 
 let server: TestServer;
-let timeMs: number;
+let clock: FakeClock;
 beforeEach(async () => {
-  timeMs = Date.parse('2027-02-10T15:42:00.000Z');
-  server = await startTestServer({ clock: { getTimeMs: () => timeMs } });
+  clock = new FakeClock();
+  server = await startTestServer({ clock });
 });
 afterEach(() => server.close());
 
@@ -148,7 +149,7 @@ describe('diagnostics', () => {
 
   test('delete a report after the retention period', async () => {
     await postReports([report]);
-    timeMs += REPORT_RETENTION_MS + DAY_MS;
+    clock.advanceTime(REPORT_RETENTION_MS + DAY_MS);
 
     await postReports([report]);
 

@@ -34,12 +34,8 @@ async function createEventFixture(
   const event = await createEvent(owner, overrides);
   const attendeesPath = `/events/${event.id}/attendees`;
 
-  const postFile = (
-    file: string | Buffer,
-    query = '',
-    request = owner.request,
-  ) =>
-    request('POST', `${attendeesPath}/import${query}`, file, {
+  const postFile = (file: string | Buffer, query = '') =>
+    owner.request('POST', `${attendeesPath}/import${query}`, file, {
       headers: { 'content-type': 'text/csv' },
     });
   const importFile = (

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { request as requestHttp } from 'node:http';
+import { importGuests } from '../../support/import-guests';
 import {
   buildCheckIn,
   createAttendee,
@@ -9,8 +10,10 @@ import {
   logIn,
   uploadCheckIns,
 } from '../../support/server-fixtures';
-import { waitUntil } from '../support/scenario';
+import { waitUntil } from '../../support/wait-until';
 import { createTemporaryDatabase } from '../support/temporary-database';
+
+const IMPORT_TIMEOUT_MS = 60_000;
 
 /** Returns a request whose headers the server has received, and whose body is not sent yet. */
 async function openRequest(server, { accessToken }, method, path) {
@@ -34,17 +37,27 @@ async function fetchSnapshotAfterRestart(startServer, owner, event) {
   return (await client.request('GET', `/events/${event.id}/snapshot`)).body;
 }
 
-test('creates a private database without an account, and serves /health', async () => {
-  const { databasePath, startServer, runWithContext } =
-    createTemporaryDatabase();
+test('serves /health', async () => {
+  const server = await createTemporaryDatabase().startServer();
 
-  const response = await createClient(await startServer()).request(
-    'GET',
-    '/health',
-  );
+  const response = await createClient(server).request('GET', '/health');
 
   expect(response.status).toBe(200);
+});
+
+test('creates a database file that only its user can read', async () => {
+  const { databasePath, startServer } = createTemporaryDatabase();
+
+  await startServer();
+
   expect(statSync(databasePath).mode.toString(8)).toMatch(/600$/);
+});
+
+test('creates no account', async () => {
+  const { startServer, runWithContext } = createTemporaryDatabase();
+
+  await startServer();
+
   expect(
     await runWithContext(({ database }) =>
       database.prepare('SELECT * FROM users').all(),
@@ -150,28 +163,18 @@ test('SIGKILL during an import leaves all of its tickets or none', async () => {
   const { databasePath, startServer, startServerWithEvent } =
     createTemporaryDatabase();
   const { server, owner, event } = await startServerWithEvent();
-  const rows = Array.from(
-    { length: 100_000 },
-    (_, index) => `Guest ${index},VIP`,
-  );
+  const guestCount = 100_000;
   const getWalSize = () => statSync(`${databasePath}-wal`).size;
   const initialWalSize = getWalSize();
   const upload = Promise.allSettled([
-    owner.request(
-      'POST',
-      `/events/${event.id}/attendees/import`,
-      ['name,ticket_type', ...rows].join('\n'),
-      {
-        headers: { 'content-type': 'text/csv' },
-      },
-    ),
+    importGuests(owner, event.id, guestCount),
   ]);
 
   // The write-ahead log grows with the first rows that reach the disk.
-  await waitUntil(() => getWalSize() > initialWalSize);
+  await waitUntil(() => getWalSize() > initialWalSize, IMPORT_TIMEOUT_MS);
   await server.stopProcess('SIGKILL');
   await upload;
 
   const snapshot = await fetchSnapshotAfterRestart(startServer, owner, event);
-  expect([0, rows.length]).toContain(snapshot.totalTicketCount);
+  expect([0, guestCount]).toContain(snapshot.totalTicketCount);
 });

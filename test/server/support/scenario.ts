@@ -1,6 +1,6 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MINUTE_MS } from '../../../domain/durations';
 import { getSuccessBody } from '../../support/api-client';
+import { FakeClock } from '../../support/fake-clock';
 import {
   buildCheckIn,
   createAttendee,
@@ -24,19 +24,9 @@ export function getTimeAt(offsetMinutes) {
   return new Date(START_TIME_MS + offsetMinutes * MINUTE_MS).toISOString();
 }
 
-function createManualClock() {
-  let timeMs = START_TIME_MS;
-  return {
-    getTimeMs: () => timeMs,
-    advanceTime(durationMs) {
-      timeMs += durationMs;
-    },
-  };
-}
-
 /** Starts a server, closed after the test, with an owner, an event and one General ticket. */
 export async function startScenario(serverOptions = {}) {
-  const clock = createManualClock();
+  const clock = new FakeClock(START_TIME_MS);
   const server = await startTestServer({ clock, ...serverOptions });
   openServers.push(server);
   const owner = await createOwner(server);
@@ -81,10 +71,4 @@ export async function startScenario(serverOptions = {}) {
 /** Returns the status, followed by the error code if there is one. */
 export function summarizeResponse({ status, body }) {
   return body.error ? `${status} ${body.error.code}` : String(status);
-}
-
-export async function waitUntil(isConditionMet) {
-  while (!(await isConditionMet())) {
-    await yieldToEventLoop();
-  }
 }

@@ -9,6 +9,7 @@ import {
   runEntryPoint,
   startServerProcess,
 } from '../../support/server-process';
+import { MIN_SCRYPT_COST } from '../../support/test-server';
 
 const cleanups = [];
 
@@ -36,7 +37,12 @@ export function createTemporaryDatabase() {
     const logger = pino({ enabled: false });
     try {
       return await operation(
-        createContext({ database, logger, publicUrl: '', scryptCost: 2 }),
+        createContext({
+          database,
+          logger,
+          publicUrl: '',
+          scryptCost: MIN_SCRYPT_COST,
+        }),
       );
     } finally {
       database.close();

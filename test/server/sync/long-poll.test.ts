@@ -4,11 +4,8 @@ import {
   createSalesClient,
   logIn,
 } from '../../support/server-fixtures';
-import {
-  startScenario,
-  summarizeResponse,
-  waitUntil,
-} from '../support/scenario';
+import { waitUntil } from '../../support/wait-until';
+import { startScenario, summarizeResponse } from '../support/scenario';
 
 /** Returns once the server holds a supervisor's long poll. */
 async function startPollScenario({ signal } = {}) {
@@ -51,11 +48,19 @@ test('ends with the ticket that another gate checked in', async () => {
   ]);
 });
 
-test('ignores another event and ends with a ticket that a shop sold', async () => {
+test('ends with a ticket that a shop sold', async () => {
   const { server, owner, event, getPollResponse } = await startPollScenario();
 
-  await createAttendee(owner, await createEvent(owner));
   const { id } = await createAttendee(createSalesClient(server, owner), event);
+
+  expect((await getPollResponse()).body.tickets).toMatchObject([{ id }]);
+});
+
+test('ignores a ticket of another event', async () => {
+  const { owner, event, getPollResponse } = await startPollScenario();
+
+  await createAttendee(owner, await createEvent(owner));
+  const { id } = await createAttendee(owner, event);
 
   expect((await getPollResponse()).body.tickets).toMatchObject([{ id }]);
 });

@@ -1,6 +1,5 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
 import { renderQrSvg } from '../../../server/ticket-pages/qr-image';
+import { findQrCode } from '../../support/decode-qr-picture';
 import {
   buildTicketType,
   createAttendee,
@@ -148,8 +147,7 @@ describe('an unknown code', () => {
 describe('qr.png', () => {
   async function downloadQrCode(pagePath: string) {
     const { bytes } = await requestPublicPath(`${pagePath}/qr.png`);
-    const { data, width, height } = PNG.sync.read(bytes);
-    return jsQR(new Uint8ClampedArray(data), width, height)!;
+    return findQrCode(bytes)!;
   }
 
   test("encodes the ticket's payload", async () => {
