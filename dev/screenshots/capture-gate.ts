@@ -69,6 +69,14 @@ export async function captureOfflineGate(phone: PreviewPhone) {
   await phone.pressButton(t('common.ok'));
 }
 
+/** Call this before captureSearch, whose bulk check-in can include the same ticket. */
+export async function queueOfflineCheckIn(phone: PreviewPhone) {
+  await phone.setSwitch('Offline', true);
+  await phone.pressControl('Next attendee');
+  await phone.pressControl('Valid ticket');
+  await phone.getByText(phone.t('sync.offline', { count: 1 })).waitFor();
+}
+
 export async function captureCameraDenied(phone: PreviewPhone) {
   await phone.setSwitch('Camera permission', false);
   await openScanner(phone);

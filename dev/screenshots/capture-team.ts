@@ -32,16 +32,12 @@ export async function captureTeam(phone: PreviewPhone) {
 }
 
 /** Revokes the volunteer while that phone holds an unsent scan. */
+/** Expects `volunteer` to be offline with a pending check-in, which becomes blocked. */
 export async function captureRevocation(
   owner: PreviewPhone,
   volunteer: PreviewPhone,
 ) {
   const { t } = owner;
-  await volunteer.setSwitch('Offline', true);
-  await volunteer.pressControl('Next attendee');
-  await volunteer.pressControl('Valid ticket');
-  await volunteer.getByText(t('sync.offline', { count: 1 })).waitFor();
-
   await owner.pressText(DEMO_LOGINS.volunteer.displayName);
   await owner.pressButton(t('team.revoke.label'));
   await owner.captureScreen('member-revoke');

@@ -18,6 +18,7 @@ import {
   captureOfflineGate,
   captureScanner,
   openScanner,
+  queueOfflineCheckIn,
 } from './capture-gate';
 import {
   captureAttendee,
@@ -75,6 +76,7 @@ async function captureConference(owner: PreviewPhone, volunteer: PreviewPhone) {
   await captureFirstDownload(owner);
   await captureScanner(owner);
   await captureOfflineGate(volunteer);
+  await queueOfflineCheckIn(volunteer);
   await captureSearch(owner);
   await captureAttendee(owner);
   await captureDashboard(owner);
