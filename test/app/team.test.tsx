@@ -103,6 +103,18 @@ test('renewing an invite replaces its code', async () => {
   );
 });
 
+test('a renewed invite has the assignment that the form shows', async () => {
+  await createPendingInvite();
+  await openTeam();
+  await pressButton('nia@example.com');
+  await chooseOption('Supervisor');
+
+  await pressButton('Renew invite');
+
+  const { body } = await acceptInvite(await shareInviteCode());
+  expect(body.memberships).toMatchObject([{ role: 'supervisor' }]);
+});
+
 test('a withdrawn invite leaves the list', async () => {
   await createPendingInvite();
   await openTeam();

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Membership } from '../../../domain/schemas/team';
@@ -40,7 +39,6 @@ export function MemberEditorScreen({
       event => event.orgId === orgId,
     ) ?? [];
   const { runAction, isRunning, failureCode } = useAsyncAction();
-  const [membershipId] = useState(() => member?.id ?? generateUuid());
   const { exitForm, isSavedRef } = useFormExit();
   const { control, handleSubmit, formState } = useSchemaForm(
     memberFormSchema,
@@ -51,7 +49,8 @@ export function MemberEditorScreen({
     runAction(async () => {
       const invite = await teamApi.inviteMember(orgId, {
         ...convertFormToAssignment(values, events),
-        id: membershipId,
+        // A new id replaces the address's pending invite. A repeated id would keep its assignment.
+        id: generateUuid(),
         inviteEmail: values.inviteEmail,
       });
       exitForm(() => navigation.replace('Invite', invite));
