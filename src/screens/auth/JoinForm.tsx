@@ -12,6 +12,8 @@ import { ServerIcon, UserIcon } from '../../constants/icons';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useAuthService } from '../../hooks/use-services';
+import { useStoreDispatch } from '../../redux/hooks';
+import { settingsChanged } from '../../redux/slices/settings-slice';
 
 interface JoinFormProps {
   invite: InviteLink;
@@ -20,6 +22,7 @@ interface JoinFormProps {
 
 export function JoinForm({ invite, onChangeInvite }: JoinFormProps) {
   const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
   const authService = useAuthService();
   const { serverUrl, inviteCode } = invite;
   const { runAction, isRunning, failureCode } = useAsyncAction();
@@ -32,9 +35,11 @@ export function JoinForm({ invite, onChangeInvite }: JoinFormProps) {
     },
   );
 
-  const submitForm = handleSubmit(request =>
-    runAction(() => authService.acceptInvite(serverUrl, request)),
-  );
+  const submitForm = handleSubmit(request => {
+    // If the response is lost, the invite is used up and the user must sign in to this server.
+    dispatch(settingsChanged({ serverUrl }));
+    return runAction(() => authService.acceptInvite(serverUrl, request));
+  });
 
   return (
     <>
