@@ -27,7 +27,7 @@ export function SessionButton({
   const sessionName = session?.name ?? t('sessions.choose');
   return (
     <Touchable
-      aria-label={t('sessions.switchLabel', { sessionName })}
+      aria-label={t('sessions.switchLabel', { screenTitle, sessionName })}
       onPress={openSwitcher}
       style={styles.button}
     >

@@ -24,6 +24,7 @@ import { SPACING } from '../../themes/theme';
 import { ChoiceRow } from '../list-rows/ChoiceRow';
 import { SessionCountText } from '../texts/SessionCountText';
 import { Typography } from '../texts/Typography';
+import { SheetHandle } from './SheetHandle';
 
 const MAX_HEIGHT_FRACTION = 0.75;
 
@@ -71,13 +72,14 @@ export function SessionSwitcherSheet({ onClose }: SessionSwitcherSheetProps) {
       <BottomSheet
         accessible={false}
         enablePanDownToClose
+        enableOverDrag={false}
         enableContentPanningGesture={false}
         backdropComponent={renderBackdrop}
-        backgroundStyle={{ backgroundColor: colors.card }}
-        handleIndicatorStyle={{ backgroundColor: colors.secondaryText }}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
         onClose={onClose}
       >
-        <BottomSheetView>
+        <BottomSheetView style={{ backgroundColor: colors.card }}>
           <ScrollView
             style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
             contentContainerStyle={{

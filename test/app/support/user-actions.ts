@@ -48,7 +48,7 @@ export async function scanAndDismiss(scannedText: string) {
 }
 
 export async function switchSession(sessionName: string) {
-  await pressButton(/^Switch session/);
+  await pressButton(/Switch session:/);
   await chooseOption(sessionName);
 }
 
