@@ -34,7 +34,7 @@ export class PasswordAttemptLimiter {
     }
     if (failureTimesMs.length + runningAttempts.size >= MAX_FAILURE_COUNT) {
       await Promise.allSettled(runningAttempts);
-      return this.runAttempt(key, verify);
+      return this.runAttempt(key, checkPassword);
     }
 
     const attempt = checkPassword();
