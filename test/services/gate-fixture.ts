@@ -2,18 +2,20 @@ import type { IssuedTicket } from '../../domain/schemas/attendee';
 import type { EventDetails } from '../../domain/schemas/event';
 import type { AssignmentRequest } from '../../domain/schemas/team';
 import { getTimestamp } from '../../server/clock';
+import {
+  createMember,
+  createOwner,
+  type TestUser,
+} from '../support/account-fixtures';
 import { getSuccessBody } from '../support/api-client';
 import { FakeClock } from '../support/fake-clock';
 import {
   buildCheckIn,
   createAttendees,
   createEvent,
-  createMember,
-  createOwner,
   fetchTicket,
   updateAttendee,
   uploadCheckIns,
-  type TestUser,
 } from '../support/server-fixtures';
 import { startTestServer, type TestServer } from '../support/test-server';
 import { TestPhone, type PhoneOptions } from './test-phone';

@@ -12,13 +12,13 @@ import {
   type EventServices,
 } from '../../src/services/check-in/open-event';
 import type { Conflict } from '../../src/services/sync/conflicts';
+import type { TestUser } from '../support/account-fixtures';
 import { FakeClock } from '../support/fake-clock';
 import {
   createFakeServiceAdapters,
   createNodeHttpAdapter,
 } from '../support/fake-service-adapters';
 import { MemoryStorage } from '../support/memory-storage';
-import type { TestUser } from '../support/server-fixtures';
 import { waitUntil } from '../support/wait-until';
 
 export const POLL_INTERVAL_MS = 500;

@@ -6,14 +6,10 @@ import type {
 } from '../../domain/schemas/event';
 import type { SyncPage } from '../../domain/schemas/sync';
 import type { AssignmentRequest } from '../../domain/schemas/team';
+import { createMember, type TestUser } from '../support/account-fixtures';
 import { getSuccessBody } from '../support/api-client';
 import { importGuests } from '../support/import-guests';
-import {
-  createAttendee,
-  createEvent,
-  createMember,
-  type TestUser,
-} from '../support/server-fixtures';
+import { createAttendee, createEvent } from '../support/server-fixtures';
 import type { SimulationContext } from './simulation-context';
 
 /** Actions use only this many of an event's initial tickets, so that gates often conflict. */

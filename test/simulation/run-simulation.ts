@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { SYNC_PAGE_SIZE } from '../../domain/limits';
-import { createOwner } from '../support/server-fixtures';
+import { createOwner } from '../support/account-fixtures';
 import { startTestServer } from '../support/test-server';
 import {
   assertConflictsAreReportedOnce,

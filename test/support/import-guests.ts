@@ -1,5 +1,5 @@
+import type { TestClient } from './account-fixtures';
 import { getSuccessBody } from './api-client';
-import type { TestClient } from './server-fixtures';
 
 /** Adds guestCount attendees in one request, alternating the types VIP and General. */
 export function importGuests(

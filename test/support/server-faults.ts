@@ -1,4 +1,4 @@
-import type { TestUser } from './server-fixtures';
+import type { TestUser } from './account-fixtures';
 import type { TestServer } from './test-server';
 
 /** Expires the user's access tokens and keeps the refresh tokens valid. */

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createClient,
+  createInvite,
+  createOwner,
+  createSalesClient,
+  TEST_PASSWORD,
+} from '../../support/account-fixtures';
+import {
   buildAttendee,
   buildCheckIn,
   buildEvent,
   buildSession,
   buildTicketType,
-  createClient,
   createEvent,
-  createInvite,
-  createOwner,
-  createSalesClient,
-  TEST_PASSWORD,
 } from '../../support/server-fixtures';
 import { listMountedRoutes, resolveRoute } from '../support/mounted-routes';
 import { startScenario, summarizeResponse } from '../support/scenario';

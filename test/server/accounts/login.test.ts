@@ -5,7 +5,7 @@ import {
   createClient,
   createInvite,
   logIn,
-} from '../../support/server-fixtures';
+} from '../../support/account-fixtures';
 import {
   getTimeAt,
   startScenario,

@@ -3,7 +3,7 @@ import {
   createClient,
   createInvite,
   createOwner,
-} from '../../support/server-fixtures';
+} from '../../support/account-fixtures';
 import { startScenario, summarizeResponse } from '../support/scenario';
 
 const WRONG_PASSWORD = 'wrong-password';

@@ -8,13 +8,13 @@ import {
   storeDiagnosticReports,
 } from '../../../server/anonymous-data/diagnostic-reports';
 import { listGateLocations } from '../../../server/anonymous-data/gate-locations';
-import { FakeClock } from '../../support/fake-clock';
 import {
   createClient,
-  createEvent,
   createMember,
   createOwner,
-} from '../../support/server-fixtures';
+} from '../../support/account-fixtures';
+import { FakeClock } from '../../support/fake-clock';
+import { createEvent } from '../../support/server-fixtures';
 import { startTestServer, type TestServer } from '../../support/test-server';
 
 let server: TestServer;

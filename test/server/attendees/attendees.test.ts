@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
+import { createSalesClient } from '../../support/account-fixtures';
 import {
   buildAttendee,
   createAttendee,
   createEvent,
-  createSalesClient,
   fetchTicket,
   getAttendeePath,
   updateAttendee,

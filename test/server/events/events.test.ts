@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createOwner } from '../../support/account-fixtures';
 import {
   buildEvent,
   buildSession,
   buildTicketType,
   createEvent,
-  createOwner,
 } from '../../support/server-fixtures';
 import { startScenario, summarizeResponse } from '../support/scenario';
 

@@ -1,7 +1,8 @@
 import type { CreateEventRequest } from '../../../domain/schemas/event';
 import type { ImportResult } from '../../../domain/schemas/import';
+import { createOwner } from '../../support/account-fixtures';
 import { getSuccessBody } from '../../support/api-client';
-import { createEvent, createOwner } from '../../support/server-fixtures';
+import { createEvent } from '../../support/server-fixtures';
 import { startTestServer, type TestServer } from '../../support/test-server';
 
 export const HEADER_ROW = 'name,email,phone,ticket_type,order_ref,status';

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { createClient, logIn } from '../../support/server-fixtures';
+import { createClient, logIn } from '../../support/account-fixtures';
 import { createTemporaryDatabase } from '../support/temporary-database';
 
 const PASSWORD = ' correct horse battery ';

@@ -9,11 +9,11 @@ import path from 'node:path';
 import { createApiKey } from '../../../server/accounts/organizations';
 import { openDatabase } from '../../../server/database/open-database';
 import {
-  createAttendee,
   createClient,
   createInvite,
   logIn,
-} from '../../support/server-fixtures';
+} from '../../support/account-fixtures';
+import { createAttendee } from '../../support/server-fixtures';
 import { summarizeResponse } from '../support/scenario';
 import { createTemporaryDatabase } from '../support/temporary-database';
 

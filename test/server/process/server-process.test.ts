@@ -1,13 +1,12 @@
 import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { request as requestHttp } from 'node:http';
+import { createClient, logIn } from '../../support/account-fixtures';
 import { importGuests } from '../../support/import-guests';
 import {
   buildCheckIn,
   createAttendee,
   createAttendees,
-  createClient,
-  logIn,
   uploadCheckIns,
 } from '../../support/server-fixtures';
 import { waitUntil } from '../../support/wait-until';

@@ -1,12 +1,11 @@
 import { MINUTE_MS } from '../../../domain/durations';
+import { createMember, createOwner } from '../../support/account-fixtures';
 import { getSuccessBody } from '../../support/api-client';
 import { FakeClock } from '../../support/fake-clock';
 import {
   buildCheckIn,
   createAttendee,
   createEvent,
-  createMember,
-  createOwner,
   uploadCheckIns,
 } from '../../support/server-fixtures';
 import { startTestServer } from '../../support/test-server';

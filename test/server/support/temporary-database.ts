@@ -4,7 +4,8 @@ import path from 'node:path';
 import pino from 'pino';
 import { createContext } from '../../../server/context';
 import { openDatabase } from '../../../server/database/open-database';
-import { createEvent, createOwner } from '../../support/server-fixtures';
+import { createOwner } from '../../support/account-fixtures';
+import { createEvent } from '../../support/server-fixtures';
 import {
   runEntryPoint,
   startServerProcess,

@@ -1,9 +1,5 @@
-import {
-  createAttendee,
-  createEvent,
-  createSalesClient,
-  logIn,
-} from '../../support/server-fixtures';
+import { createSalesClient, logIn } from '../../support/account-fixtures';
+import { createAttendee, createEvent } from '../../support/server-fixtures';
 import { waitUntil } from '../../support/wait-until';
 import { startScenario, summarizeResponse } from '../support/scenario';
 

@@ -1,8 +1,5 @@
-import {
-  buildSession,
-  createEvent,
-  createInvite,
-} from '../../support/server-fixtures';
+import { createInvite } from '../../support/account-fixtures';
+import { buildSession, createEvent } from '../../support/server-fixtures';
 import { startScenario, summarizeResponse } from '../support/scenario';
 
 async function startRevokedScenario() {

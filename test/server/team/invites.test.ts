@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../../domain/durations';
 import {
   createClient,
-  createEvent,
   createInvite,
   createOwner,
   TEST_PASSWORD,
-} from '../../support/server-fixtures';
+} from '../../support/account-fixtures';
+import { createEvent } from '../../support/server-fixtures';
 import { startScenario, summarizeResponse } from '../support/scenario';
 
 async function startInviteScenario() {

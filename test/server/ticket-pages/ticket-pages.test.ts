@@ -1,11 +1,10 @@
 import { renderQrSvg } from '../../../server/ticket-pages/qr-image';
+import { createClient, createOwner } from '../../support/account-fixtures';
 import { findQrCode } from '../../support/decode-qr-picture';
 import {
   buildTicketType,
   createAttendee,
-  createClient,
   createEvent,
-  createOwner,
   updateAttendee,
 } from '../../support/server-fixtures';
 import { startTestServer, type TestServer } from '../../support/test-server';
