@@ -1,11 +1,7 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment-timezone';
-import type { TimeRange } from '../services/events/time-range';
-
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/durations';
+import type { TimeRange } from '../../domain/schemas/event';
 
 /**
  * Returns functions that format timestamps in timeZone. moment-timezone does

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildTicketType, createClient } from '../support/server-fixtures';
+import { createClient } from '../support/account-fixtures';
+import { buildTicketType } from '../support/server-fixtures';
 import { openScanner, waitForSync } from './support/launch-app';
 import { createScenario, type Scenario } from './support/scenario';
 import {

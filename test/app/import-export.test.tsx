@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createClient } from '../support/account-fixtures';
 import { decodeQrPicture } from '../support/decode-qr-picture';
-import { createClient } from '../support/server-fixtures';
 import {
   enterEvent,
   openEventList,

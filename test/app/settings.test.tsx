@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getAttendeePath, logIn } from '../support/server-fixtures';
+import { logIn } from '../support/account-fixtures';
+import { getAttendeePath } from '../support/server-fixtures';
 import {
   launchApp,
   openEventList,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { formatInviteLink } from '../../domain/invite-link';
-import { createInvite } from '../support/server-fixtures';
+import { createInvite } from '../support/account-fixtures';
 import { launchApp, openEventList, waitForSync } from './support/launch-app';
 import { createScenario, type Scenario } from './support/scenario';
 import {

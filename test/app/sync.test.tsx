@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createAttendee, createSalesClient } from '../support/server-fixtures';
+import { createSalesClient } from '../support/account-fixtures';
+import { createAttendee } from '../support/server-fixtures';
 import {
   advanceTime,
   closeApp,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parseInviteLink } from '../../domain/invite-link';
-import { createClient, createInvite } from '../support/server-fixtures';
+import { createClient, createInvite } from '../support/account-fixtures';
 import { openEventList } from './support/launch-app';
 import { createScenario, type Scenario } from './support/scenario';
 import {

@@ -16,15 +16,6 @@ import type {
 import type { TestClient, TestUser } from './account-fixtures';
 import { getSuccessBody } from './api-client';
 
-export {
-  createClient,
-  createInvite,
-  createMember,
-  createOwner,
-  createSalesClient,
-  logIn,
-} from './account-fixtures';
-
 const TIME_RANGE = {
   startsAt: '2027-02-10T14:00:00.000Z',
   endsAt: '2027-02-10T23:00:00.000Z',

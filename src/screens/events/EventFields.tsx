@@ -1,15 +1,15 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { eventStatusSchema } from '../../../domain/schemas/event';
+import {
+  eventStatusSchema,
+  type TimeRange,
+} from '../../../domain/schemas/event';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { MapPinIcon, PencilIcon } from '../../constants/icons';
 import type { EventFormInput } from '../../services/events/event-form';
-import {
-  moveToTimeZone,
-  type TimeRange,
-} from '../../services/events/time-range';
+import { moveToTimeZone } from '../../services/events/time-range';
 import { TimeRangeFields } from './TimeRangeFields';
 import { TimeZoneField } from './TimeZoneField';
 import { useTimeRangeSetter } from './use-time-range-setter';

@@ -1,11 +1,9 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TimeRange } from '../../../domain/schemas/event';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
 import type { EventFormInput } from '../../services/events/event-form';
-import {
-  changeRangeStart,
-  type TimeRange,
-} from '../../services/events/time-range';
+import { changeRangeStart } from '../../services/events/time-range';
 import type { TimeRangePathPrefix } from './use-time-range-setter';
 
 interface TimeRangeFieldsProps {

@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
+import type { TimeRange } from '../../../domain/schemas/event';
 import type { EventFormInput } from '../../services/events/event-form';
-import type { TimeRange } from '../../services/events/time-range';
 
 /** The empty prefix addresses the event's own range. */
 export type TimeRangePathPrefix = '' | `sessions.${number}.`;

@@ -1,7 +1,5 @@
 import moment from 'moment-timezone';
-import type { Session } from '../../../domain/schemas/event';
-
-export type TimeRange = Pick<Session, 'startsAt' | 'endsAt'>;
+import type { TimeRange } from '../../../domain/schemas/event';
 
 /** Returns the range that has, in newZone, the wall-clock times that `range` has in oldZone. */
 export function moveToTimeZone(

@@ -6,6 +6,7 @@ import type {
 import type { CheckIn } from '../../../domain/schemas/check-in';
 import type { CreateEventRequest } from '../../../domain/schemas/event';
 import type { AssignmentRequest } from '../../../domain/schemas/team';
+import { createMember, createOwner } from '../../support/account-fixtures';
 import { FakeClock } from '../../support/fake-clock';
 import * as fixtures from '../../support/server-fixtures';
 import { startTestServer, type TestServer } from '../../support/test-server';
@@ -22,7 +23,7 @@ export async function createEmptyScenario() {
   const clock = new FakeClock();
   const server = await startTestServer({ clock });
   openServers.push(server);
-  const owner = await fixtures.createOwner(server);
+  const owner = await createOwner(server);
   return {
     clock,
     server,
@@ -48,7 +49,7 @@ export async function createScenario(
   const user =
     role === 'owner'
       ? owner
-      : await fixtures.createMember(server, owner, {
+      : await createMember(server, owner, {
           role,
           eventIds: [event.id],
         });

@@ -5,7 +5,7 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { toByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import { readFile, stat } from 'react-native-fs';
 import type { FilePicker, PickFileResult } from '../../files';
 import { removePath } from './remove-path';
@@ -37,7 +37,7 @@ async function pickAndReadFile(maxByteCount: number): Promise<PickFileResult> {
     if ((await stat(copyPath)).size > maxByteCount) {
       return { status: 'too_large' };
     }
-    const bytes = toByteArray(await readFile(copyPath, 'base64'));
+    const bytes = Buffer.from(await readFile(copyPath, 'base64'), 'base64');
     return { status: 'picked', fileName: name ?? COPY_FILE_NAME, bytes };
   } finally {
     await removePath(copyPath);

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import { Share } from 'react-native';
 import { CachesDirectoryPath, mkdir, writeFile } from 'react-native-fs';
 import FileShare from 'react-native-share';
@@ -16,7 +16,11 @@ async function shareFile(file: SharedFile): Promise<void> {
   const filePath = `${directoryPath}/${sanitizeFileName(file.fileName)}`;
   try {
     await mkdir(directoryPath);
-    await writeFile(filePath, fromByteArray(file.bytes), 'base64');
+    await writeFile(
+      filePath,
+      Buffer.from(file.bytes).toString('base64'),
+      'base64',
+    );
     await FileShare.open({
       url: encodeURI(`file://${filePath}`),
       type: file.mimeType,

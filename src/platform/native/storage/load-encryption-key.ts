@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import type { SecretStore } from './secret-store';
 
 declare const crypto: { getRandomValues(bytes: Uint8Array): Uint8Array };
@@ -15,7 +15,7 @@ export interface StoreDirectory {
 
 function generateKey(): string {
   const randomBytes = crypto.getRandomValues(new Uint8Array(KEY_LENGTH));
-  return fromByteArray(randomBytes).slice(0, KEY_LENGTH);
+  return Buffer.from(randomBytes).toString('base64').slice(0, KEY_LENGTH);
 }
 
 /**
