@@ -27,16 +27,19 @@ interface EventViewDependencies {
 /** Reads an open event as the phone shows it: the cache plus the queue. */
 export class EventView extends EventEmitter<{ changed: [] }> {
   private readonly indexBuildController = new AbortController();
+  /** Outlives a cleared cache, so the sessions and role never revert to the summary's. */
+  private event: EventDetails;
   private index = new TicketIndex();
   private hasIndexedCache = false;
   private revision = 0;
 
   constructor(private readonly dependencies: EventViewDependencies) {
     super();
-    const { cache, queue } = dependencies;
+    const { cache, queue, summary } = dependencies;
+    this.event = cache.getMetadata().event ?? summary;
     queue.on('entryChanged', this.indexQueueEntry, this);
     cache.on('ticketsChanged', this.indexTickets, this);
-    cache.on('metadataChanged', this.emitChange, this);
+    cache.on('metadataChanged', this.updateEvent, this);
     cache.on('cleared', this.clearIndex, this);
     this.indexCache().catch(error => {
       // If clearing a corrupt cache failed, the download retries and reports it.
@@ -51,12 +54,12 @@ export class EventView extends EventEmitter<{ changed: [] }> {
     this.indexBuildController.abort();
     queue.off('entryChanged', this.indexQueueEntry, this);
     cache.off('ticketsChanged', this.indexTickets, this);
-    cache.off('metadataChanged', this.emitChange, this);
+    cache.off('metadataChanged', this.updateEvent, this);
     cache.off('cleared', this.clearIndex, this);
   }
 
   getEvent(): EventDetails {
-    return this.getCacheMetadata().event ?? this.dependencies.summary;
+    return this.event;
   }
 
   getCacheMetadata() {
@@ -158,6 +161,11 @@ export class EventView extends EventEmitter<{ changed: [] }> {
   private clearIndex(): void {
     this.index = new TicketIndex();
     this.finishIndexBuild();
+  }
+
+  private updateEvent(): void {
+    this.event = this.getCacheMetadata().event ?? this.event;
+    this.emitChange();
   }
 
   private emitChange(): void {

@@ -220,3 +220,13 @@ test('ignores the cache and the queue after closeView', async () => {
 
   expect(view.getRevision()).toBe(revision);
 });
+
+test('keeps the last downloaded event details after the cache is cleared', () => {
+  const { cache, view } = openView(createFilledStorage(tickets));
+  const event = { ...view.getEvent(), name: 'Renamed event' };
+  cache.setMetadata({ ...cache.getMetadata(), event });
+
+  cache.clearContent();
+
+  expect(view.getEvent()).toBe(event);
+});
