@@ -18,35 +18,42 @@ interface CounterKey {
 
 type Counter = CounterKey & { value: number };
 
+function createKey(
+  metric: Metric,
+  scopeId: string,
+  bucketStartMs = 0,
+): CounterKey {
+  return { metric, scopeId, bucketStartMs };
+}
+
+function getBucketStartMs(at: string): number {
+  return Math.floor(Date.parse(at) / ARRIVAL_BUCKET_MS) * ARRIVAL_BUCKET_MS;
+}
+
 /** Returns the counters to which a ticket with resolvedRecords adds 1. */
 function listTicketCounterKeys(
   eventId: string,
   resolvedRecords: readonly CheckInLogEntry[],
 ): CounterKey[] {
-  const keys: CounterKey[] = [];
-  const addKey = (metric: Metric, scopeId: string, bucketStartMs = 0) =>
-    keys.push({ metric, scopeId, bucketStartMs });
-
   const activeCheckIns = getActiveCheckIns(resolvedRecords);
-  activeCheckIns.forEach(({ sessionId }) => addKey('checkedIn', sessionId));
+  const keys = activeCheckIns.map(({ sessionId }) =>
+    createKey('checkedIn', sessionId),
+  );
   if (activeCheckIns.length > 0) {
-    addKey('checkedIn', eventId);
+    keys.push(createKey('checkedIn', eventId));
   }
 
   const attendedScopeIds = new Set<string>();
-  const addFirstArrival = (scopeId: string, at: string) => {
-    if (!attendedScopeIds.has(scopeId)) {
-      attendedScopeIds.add(scopeId);
-      const bucketIndex = Math.floor(Date.parse(at) / ARRIVAL_BUCKET_MS);
-      addKey('arrival', scopeId, bucketIndex * ARRIVAL_BUCKET_MS);
-    }
-  };
   for (const { outcome, action, sessionId, at } of resolvedRecords) {
     if (isConflictOutcome(outcome)) {
-      addKey(outcome, eventId);
+      keys.push(createKey(outcome, eventId));
     } else if (action === 'in') {
-      addFirstArrival(sessionId, at);
-      addFirstArrival(eventId, at);
+      for (const scopeId of [sessionId, eventId].filter(
+        id => !attendedScopeIds.has(id),
+      )) {
+        attendedScopeIds.add(scopeId);
+        keys.push(createKey('arrival', scopeId, getBucketStartMs(at)));
+      }
     }
   }
   return keys;
@@ -87,7 +94,7 @@ export class CounterDeltas {
   private addRecords(records: readonly CheckInLogEntry[], sign: 1 | -1): void {
     for (const key of listTicketCounterKeys(this.eventId, records)) {
       const mapKey = `${key.metric} ${key.scopeId} ${key.bucketStartMs}`;
-      const delta = this.deltas.get(mapKey) ?? { ...key, value: 0 };
+      const delta = this.deltas.get(mapKey) ?? { value: 0, ...key };
       delta.value += sign;
       this.deltas.set(mapKey, delta);
     }

@@ -66,7 +66,7 @@ export class CheckInLog {
       ).get(ticketId, this.access.eventId);
       this.tickets.set(
         ticketId,
-        row && { ...row, checkIns: listTicketCheckIns(database, ticketId) },
+        row && { checkIns: listTicketCheckIns(database, ticketId), ...row },
       );
     }
     return this.tickets.get(ticketId);
@@ -87,12 +87,17 @@ export class CheckInLog {
   /** Stores checkIn for `ticket`; with invalidReason, as a record without effect. */
   appendRecord(
     ticket: TicketHistory,
-    { ticketId, ...checkIn }: CheckIn,
+    { id, ticketId, sessionId, action, source, deviceId, at }: CheckIn,
     invalidReason?: OutcomeReason,
   ): void {
     const oldRecords = ticket.checkIns;
     const newRecord: CheckInRecord = {
-      ...checkIn,
+      id,
+      sessionId,
+      action,
+      source,
+      deviceId,
+      at,
       staffUserId: this.access.userId,
       staffName: this.access.displayName,
       outcome: invalidReason ? 'invalid' : 'applied',
@@ -101,10 +106,10 @@ export class CheckInLog {
     ticket.checkIns = resolveCheckIns([...oldRecords, newRecord]);
 
     const oldOutcomes = new Map(
-      oldRecords.map(({ id, outcome }) => [id, outcome]),
+      oldRecords.map(record => [record.id, record.outcome]),
     );
     for (const record of ticket.checkIns) {
-      if (record.id === newRecord.id) {
+      if (record.id === id) {
         this.insertRecord(ticketId, record);
       } else if (record.outcome !== oldOutcomes.get(record.id)) {
         this.updateOutcome(record);

@@ -6,16 +6,17 @@ import {
 import { authorizeEventMember } from '../access/authorize';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/parse-request';
+import { GroupCommitter } from './group-commit';
 import { runBulkAction } from './run-bulk-action';
-import { storeCheckIns } from './store-check-ins';
 
 export function createCheckInRouter(context: ServerContext): Router {
   const router = Router();
+  const groupCommitter = new GroupCommitter(context);
 
-  router.post('/events/:eventId/checkins', (request, response) => {
+  router.post('/events/:eventId/checkins', async (request, response) => {
     const access = authorizeEventMember(context, request, 'checkIn');
     const { checkIns } = parseInput(checkInBatchSchema, request.body);
-    response.json(storeCheckIns(context, access, checkIns));
+    response.json(await groupCommitter.storeUpload({ access, checkIns }));
   });
 
   router.post('/events/:eventId/bulk', (request, response) => {

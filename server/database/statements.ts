@@ -20,10 +20,15 @@ export function getStatement<Row = unknown>(
   return statement as Statement<unknown[], Row>;
 }
 
-/** Runs the synchronous `operation` in a write transaction, and rolls back if it throws. */
+/**
+ * Runs the synchronous `operation` in a write transaction, and rolls back if it
+ * throws. A nested call is part of the outer transaction.
+ */
 export function runInTransaction<Result>(
   database: Database,
   operation: () => Result,
 ): Result {
-  return database.transaction(operation).immediate();
+  return database.inTransaction
+    ? operation()
+    : database.transaction(operation).immediate();
 }

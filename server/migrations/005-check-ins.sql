@@ -1,16 +1,22 @@
 -- Append-only. Only outcome and reason change, when an earlier record arrives late.
+-- The checks use OR: for an IN list of three or more values, SQLite builds a
+-- temporary table on every insert.
 CREATE TABLE check_ins (
   id TEXT PRIMARY KEY,
   event_id TEXT NOT NULL REFERENCES events,
   ticket_id TEXT NOT NULL REFERENCES tickets,
   session_id TEXT NOT NULL REFERENCES sessions,
-  action TEXT NOT NULL CHECK (action IN ('in', 'out')),
-  source TEXT NOT NULL CHECK (source IN ('scan', 'manual', 'bulk')),
+  action TEXT NOT NULL CHECK (action = 'in' OR action = 'out'),
+  source TEXT NOT NULL CHECK (source = 'scan' OR source = 'manual' OR source = 'bulk'),
   staff_user_id TEXT NOT NULL REFERENCES users,
   device_id TEXT NOT NULL,
   at TEXT NOT NULL,
-  outcome TEXT NOT NULL CHECK (outcome IN ('applied', 'duplicate', 'skipped', 'invalid')),
-  reason TEXT CHECK (reason IN ('not_checked_in', 'cancelled', 'not_valid_for_session'))
+  outcome TEXT NOT NULL CHECK (
+    outcome = 'applied' OR outcome = 'duplicate' OR outcome = 'skipped' OR outcome = 'invalid'
+  ),
+  reason TEXT CHECK (
+    reason = 'not_checked_in' OR reason = 'cancelled' OR reason = 'not_valid_for_session'
+  )
 ) STRICT;
 
 CREATE INDEX check_ins_by_ticket ON check_ins (ticket_id);
