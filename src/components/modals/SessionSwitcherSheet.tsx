@@ -20,7 +20,7 @@ import { useEvent } from '../../hooks/use-event-view';
 import { useTimeFormatter } from '../../hooks/use-time-formatter';
 import { useStoreDispatch } from '../../redux/hooks';
 import { sessionSelected } from '../../redux/slices/active-session-slice';
-import { SPACING } from '../../themes/theme';
+import { RADII, SPACING } from '../../themes/theme';
 import { ChoiceRow } from '../list-rows/ChoiceRow';
 import { SessionCountText } from '../texts/SessionCountText';
 import { Typography } from '../texts/Typography';
@@ -77,9 +77,10 @@ export function SessionSwitcherSheet({ onClose }: SessionSwitcherSheetProps) {
         backdropComponent={renderBackdrop}
         backgroundComponent={null}
         handleComponent={SheetHandle}
+        style={[styles.sheet, { backgroundColor: colors.card }]}
         onClose={onClose}
       >
-        <BottomSheetView style={{ backgroundColor: colors.card }}>
+        <BottomSheetView>
           <ScrollView
             style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
             contentContainerStyle={{
@@ -115,5 +116,9 @@ export function SessionSwitcherSheet({ onClose }: SessionSwitcherSheetProps) {
 }
 
 const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: RADII.dialog,
+    borderTopRightRadius: RADII.dialog,
+  },
   title: { padding: SPACING.sm },
 });
