@@ -18,6 +18,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Without a limit, one process that runs every suite grows to over 3 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,
