@@ -11,6 +11,8 @@ export interface TextFieldProps
   Icon: IconComponent;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
+  /** Makes the return key a Next key that keeps the keyboard open. */
+  onNext?(): void;
 }
 
 export function TextField({
@@ -19,10 +21,16 @@ export function TextField({
   helpText,
   errorText,
   trailing,
+  onNext,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const nextKeyProps: TextInputProps | undefined = onNext && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: onNext,
+  };
   return (
     <FieldFrame label={label} helpText={helpText} errorText={errorText}>
       <InputBox Icon={Icon} hasError={Boolean(errorText)} isFocused={isFocused}>
@@ -36,6 +44,7 @@ export function TextField({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: colors.text }]}
+          {...nextKeyProps}
           {...inputProps}
         />
         {trailing}

@@ -38,17 +38,13 @@ export function AttendeeForm({
         label={t('fields.name')}
         autoCapitalize="words"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
+        onNext={() => setFocus('email')}
       />
       <FormEmailField
         control={control}
         name="email"
         placeholder={t('common.optional')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
+        onNext={() => setFocus('phone')}
       />
       <FormTextField
         control={control}

@@ -58,9 +58,7 @@ export function JoinForm({ invite, onChangeInvite }: JoinFormProps) {
         helpText={t('join.nameHelp')}
         autoCapitalize="words"
         autoComplete="name"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onNext={() => setFocus('password')}
       />
       <FormPasswordField
         control={control}

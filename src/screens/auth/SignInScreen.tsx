@@ -64,9 +64,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           control={control}
           name="email"
           autoComplete="username"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+          onNext={() => setFocus('password')}
         />
         <FormPasswordField
           control={control}

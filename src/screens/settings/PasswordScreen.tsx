@@ -42,9 +42,7 @@ export function PasswordScreen() {
           name="currentPassword"
           label={t('password.current')}
           autoComplete="current-password"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newPassword')}
+          onNext={() => setFocus('newPassword')}
         />
         <FormPasswordField
           control={control}
