@@ -35,13 +35,8 @@ interface BulkItem {
 }
 
 /** The changes route can deliver a record before the bulk route responds. */
-function isDownloaded(
-  { eventView }: BulkDependencies,
-  { id, ticket }: BulkItem,
-) {
-  return eventView
-    .getTicket(ticket.codeHash)
-    ?.checkIns.some(record => record.id === id);
+function hasRecord(ticket: TicketRecord | undefined, checkInId: string) {
+  return ticket?.checkIns.some(({ id }) => id === checkInId);
 }
 
 /** After a sign-out this queue instance is no longer uploaded, so nothing may be added to it. */
@@ -56,7 +51,7 @@ async function decideOnServer(
   { session, action }: BulkCommand,
   items: BulkItem[],
 ): Promise<BulkItemResult[]> {
-  const { deviceId, queue, serverClock, syncApi } = dependencies;
+  const { deviceId, eventView, queue, serverClock, syncApi } = dependencies;
   const { id: sessionId, eventId } = session;
   const knownRecords = items.flatMap(({ ticket }) => ticket.checkIns);
   const at = getNextCheckInTime(
@@ -77,10 +72,9 @@ async function decideOnServer(
   const skipReasonsById = new Map(
     skipped.map(({ id, reason }) => [id, reason]),
   );
-  return items.map(item => {
-    const { id, ticket } = item;
+  return items.map(({ id, ticket }) => {
     const skipReason = skipReasonsById.get(id) ?? null;
-    if (!skipReason && !isDownloaded(dependencies, item)) {
+    if (!skipReason && !hasRecord(eventView.getTicket(ticket.codeHash), id)) {
       queue.saveEntry({
         eventId,
         codeHash: ticket.codeHash,
@@ -98,10 +92,10 @@ function decideLocally(
   { session, action }: BulkCommand,
   item: BulkItem,
 ): BulkItemResult {
-  if (isDownloaded(dependencies, item)) {
+  const ticket = dependencies.eventView.getTicket(item.ticket.codeHash);
+  if (hasRecord(ticket, item.id)) {
     return { ticket: item.ticket, skipReason: null };
   }
-  const ticket = dependencies.eventView.getTicket(item.ticket.codeHash);
   const skipReason = getSkipReason(action, ticket, session);
   if (ticket && !skipReason) {
     enqueueCheckIn(
