@@ -5,6 +5,11 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
+/** Resolves after delayMs. A delay of 0 yields to the event loop. */
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise(resolve => clock.startTimer(resolve, delayMs));
+}
+
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
   startTimer(callback, delayMs) {

@@ -6,13 +6,13 @@ import type {
   EventDetails,
   EventSummary,
 } from '../../../domain/schemas/event';
-import type { Clock } from '../../platform/clock';
+import { waitForDelay, type Clock } from '../../platform/clock';
 import type { CheckInQueue, QueueEntry } from '../queue/check-in-queue';
 import { parseQuery } from '../search/search-terms';
 import { normalizeSearchText } from '../search/search-text';
 import { SHARD_NAMES, type EventCache } from './event-cache';
 import { mergeQueueEntries, type LocalTicket } from './merge-queue-entries';
-import { processInChunks, yieldToEventLoop } from './process-in-chunks';
+import { processInChunks } from './process-in-chunks';
 import { TicketIndex, type TicketSummary } from './ticket-index';
 
 interface EventViewDependencies {
@@ -105,7 +105,8 @@ export class EventView extends EventEmitter<{ changed: [] }> {
       .filter(summary => summary.orderRef === orderRef);
   }
 
-  private mergeQueue(ticket: TicketRecord): LocalTicket {
+  /** Adds the ticket's queued records to its history. */
+  mergeQueue(ticket: TicketRecord): LocalTicket {
     const { queue, user } = this.dependencies;
     return mergeQueueEntries(
       ticket,
@@ -118,7 +119,7 @@ export class EventView extends EventEmitter<{ changed: [] }> {
     const { cache, clock } = this.dependencies;
     const { signal } = this.indexBuildController;
     for (const shardName of SHARD_NAMES) {
-      await yieldToEventLoop(clock);
+      await waitForDelay(clock, 0);
       if (signal.aborted) {
         return;
       }

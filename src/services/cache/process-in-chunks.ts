@@ -1,10 +1,6 @@
-import type { Clock } from '../../platform/clock';
+import { waitForDelay, type Clock } from '../../platform/clock';
 
 const CHUNK_SIZE = 100;
-
-export function yieldToEventLoop(clock: Clock): Promise<void> {
-  return new Promise(resolve => clock.startTimer(resolve, 0));
-}
 
 /** Yields between chunks, so that a scan never waits for more than one. Stops once `signal` aborts. */
 export async function processInChunks<Item>(
@@ -14,7 +10,7 @@ export async function processInChunks<Item>(
 ): Promise<void> {
   for (let index = 0; index < items.length; index += CHUNK_SIZE) {
     if (index > 0) {
-      await yieldToEventLoop(clock);
+      await waitForDelay(clock, 0);
     }
     if (signal.aborted) {
       return;

@@ -1,5 +1,4 @@
 import { getNextCheckInTime } from '../../../domain/check-in-state';
-import type { User } from '../../../domain/schemas/account';
 import type { TicketRecord } from '../../../domain/schemas/attendee';
 import type {
   CheckInAction,
@@ -9,7 +8,6 @@ import type {
 import type { Session } from '../../../domain/schemas/event';
 import { getSkipReason } from '../../../domain/verify-ticket';
 import type { EventView } from '../cache/event-view';
-import { mergeQueueEntries } from '../cache/merge-queue-entries';
 import type { CheckInQueue } from '../queue/check-in-queue';
 import type { ServerClock } from '../sync/server-clock';
 
@@ -63,14 +61,13 @@ export function enqueueCheckIn(
  * reads the ticket again, so a repeated tap sees the record of the first one.
  */
 export function recordManualAction(
-  dependencies: CheckInDependencies & { user: User },
+  dependencies: CheckInDependencies,
   { ticket, session, action }: Omit<CheckInCommand, 'source'>,
 ): SkipReason | null {
-  const { eventView, queue, user } = dependencies;
+  const { eventView } = dependencies;
   // A walk-in's ticket can be checked in before the cache has received it.
   const currentTicket =
-    eventView.getTicket(ticket.codeHash) ??
-    mergeQueueEntries(ticket, queue.getTicketEntries(ticket.codeHash), user);
+    eventView.getTicket(ticket.codeHash) ?? eventView.mergeQueue(ticket);
   const skipReason = getSkipReason(action, currentTicket, session);
   if (!skipReason) {
     enqueueCheckIn(dependencies, {

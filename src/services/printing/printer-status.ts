@@ -1,4 +1,4 @@
-import type { Clock } from '../../platform/clock';
+import { waitForDelay, type Clock } from '../../platform/clock';
 import type { PrinterConnection } from '../../platform/printer-port';
 import { QUERY_COVER_STATUS, QUERY_PAPER_STATUS } from './esc-pos-commands';
 
@@ -23,9 +23,7 @@ async function readStatusByte(
   await connection.readBytes();
   await connection.writeBytes(Uint8Array.from(query));
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
-    await new Promise<void>(resolve =>
-      clock.startTimer(resolve, POLL_INTERVAL_MS),
-    );
+    await waitForDelay(clock, POLL_INTERVAL_MS);
     const response = await connection.readBytes();
     if (response.length > 0) {
       return response[0];
